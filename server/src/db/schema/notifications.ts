@@ -1,0 +1,44 @@
+import { index, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { NOTIFICATION_CATEGORIES, NOTIFICATION_TARGET_TYPES } from '../../rules/enums.ts';
+import { staff, teams } from './accounts.ts';
+import { createIdColumn, createTimestampColumn } from './columns.ts';
+
+export const notificationCategoryEnum = pgEnum('notification_category', NOTIFICATION_CATEGORIES);
+export const notificationTargetTypeEnum = pgEnum(
+  'notification_target_type',
+  NOTIFICATION_TARGET_TYPES,
+);
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: createIdColumn(),
+    category: notificationCategoryEnum().notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    messageKey: text(),
+    messageParams: jsonb().$type<Record<string, string | number>>(),
+    targetType: notificationTargetTypeEnum().notNull().default('none'),
+    targetId: uuid(),
+    // With both audience columns null, the audience is everyone.
+    audienceTeamId: uuid().references(() => teams.id),
+    audienceStaffId: uuid().references(() => staff.id, { onDelete: 'cascade' }),
+    /** The staff member whose action caused the notification; null for a scheduled job. */
+    senderId: uuid().references(() => staff.id),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  (table) => [index('notifications_created').on(table.createdAt, table.id)],
+);
+
+export const notificationReads = pgTable(
+  'notification_reads',
+  {
+    notificationId: uuid()
+      .notNull()
+      .references(() => notifications.id, { onDelete: 'cascade' }),
+    staffId: uuid()
+      .notNull()
+      .references(() => staff.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.staffId, table.notificationId] })],
+);

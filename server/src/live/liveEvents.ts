@@ -1,0 +1,4 @@
+/** Something that connected phones must learn of once its transaction has committed. */
+export type LiveEvent =
+  | { type: 'sessionsRevoked'; sessionIds: string[] }
+  | { type: 'notificationCreated'; notificationId: string };

@@ -1,0 +1,51 @@
+import { notifications } from '../../db/schema/index.ts';
+import type { NotificationTargetType } from '../../rules/enums.ts';
+import type { ServiceContext } from '../../runtime.ts';
+import { renderMessage, type MessageKey, type MessageParamsByKey } from './messages.ts';
+
+export type Audience = 'everyone' | { teamId: string } | { staffIds: string[] };
+
+interface GeneratedNotification<TKey extends MessageKey> {
+  messageKey: TKey;
+  messageParams: MessageParamsByKey[TKey];
+  audience: Audience;
+  target?: { type: NotificationTargetType; id: string };
+}
+
+function toAudienceColumns(
+  audience: Audience,
+): { audienceTeamId?: string; audienceStaffId?: string }[] {
+  if (audience === 'everyone') return [{}];
+  if ('teamId' in audience) return [{ audienceTeamId: audience.teamId }];
+  return [...new Set(audience.staffIds)].map((staffId) => ({ audienceStaffId: staffId }));
+}
+
+/**
+ * Writes a generated notification in the transaction of its cause, one row per listed staff
+ * member, and delivers it after the commit. The context's actor, if any, is never a recipient.
+ */
+export async function createNotifications<TKey extends MessageKey>(
+  context: ServiceContext & { actor?: { id: string } },
+  { messageKey, messageParams, audience, target }: GeneratedNotification<TKey>,
+): Promise<void> {
+  const senderId = context.actor?.id ?? null;
+  const rows = toAudienceColumns(audience)
+    .filter(({ audienceStaffId }) => audienceStaffId !== senderId)
+    .map((audienceColumns) => ({
+      ...audienceColumns,
+      ...renderMessage(messageKey, messageParams),
+      messageKey,
+      messageParams,
+      targetType: target?.type,
+      targetId: target?.id,
+      senderId,
+      createdAt: context.now,
+    }));
+  if (rows.length === 0) return;
+  const insertedRows = await context.db
+    .insert(notifications)
+    .values(rows)
+    .returning({ id: notifications.id });
+  for (const { id } of insertedRows)
+    context.publishEvent({ type: 'notificationCreated', notificationId: id });
+}

@@ -1,0 +1,50 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/database.ts';
+import { pilgrims } from '../../db/schema/index.ts';
+import { ApiError } from '../../http/apiError.ts';
+import type { ActorContext } from '../../http/defineRoute.ts';
+import { recordPilgrimEvents, resolveActionTime } from '../pilgrims/history.ts';
+import { getPilgrim } from '../pilgrims/queries.ts';
+import type { Pilgrim } from '../pilgrims/schemas.ts';
+
+// Of concurrent receives, only the first still finds status = 'expected' once it has the row lock.
+const prepareReceiveUpdate = definePreparedQuery((db) =>
+  db
+    .update(pilgrims)
+    .set({
+      status: 'received',
+      receivedAt: sql`${sql.placeholder('receivedAt')}`,
+      receivedBy: sql`${sql.placeholder('receivedBy')}`,
+      receiveOpId: sql`${sql.placeholder('receiveOpId')}`,
+    })
+    .where(and(eq(pilgrims.id, sql.placeholder('pilgrimId')), eq(pilgrims.status, 'expected')))
+    .prepare('receive_pilgrim'),
+);
+
+export async function receivePilgrim(
+  context: ActorContext,
+  pilgrimId: string,
+  reportedTime?: Date | null,
+): Promise<Pilgrim> {
+  const { db, actor, now, idempotencyKey = null } = context;
+  const receivedAt = resolveActionTime(reportedTime, now);
+  const { rowCount } = await prepareReceiveUpdate(db).execute({
+    pilgrimId,
+    receivedAt,
+    receivedBy: actor.id,
+    receiveOpId: idempotencyKey,
+  });
+  const pilgrim = await getPilgrim(db, pilgrimId);
+  if (rowCount === 0) {
+    throw new ApiError(
+      'ALREADY_RECEIVED',
+      `Pilgrim is already received: pilgrimId=${pilgrimId}, status=${pilgrim.status}`,
+      {
+        receivedAt: pilgrim.receivedAt,
+        receivedByName: pilgrim.receivedByName,
+      },
+    );
+  }
+  await recordPilgrimEvents(context, [{ pilgrimId, kind: 'received', at: receivedAt }]);
+  return pilgrim;
+}

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { timestampSchema } from '../../http/fieldSchemas.ts';
+import { MAX_CARD_CODE_LENGTH } from '../../rules/limits.ts';
+import { identifierSchema } from '../pilgrims/schemas.ts';
+
+export const lookupQuerySchema = z.object({ q: identifierSchema.min(1).max(MAX_CARD_CODE_LENGTH) });
+
+export const receiveInputSchema = z
+  .object({
+    receivedAt: timestampSchema
+      .nullish()
+      .describe("A missing or future value becomes the server's time"),
+  })
+  .meta({ id: 'ReceiveInput' });

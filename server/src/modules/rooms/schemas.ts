@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { idSchema, searchQuerySchema } from '../../http/fieldSchemas.ts';
+import { ROOM_GENDERS } from '../../rules/enums.ts';
+import {
+  MAX_ROOM_CAPACITY,
+  MAX_ROOM_NUMBER_LENGTH,
+  MIN_ROOM_CAPACITY,
+} from '../../rules/limits.ts';
+import { genderSchema, identifierSchema } from '../pilgrims/schemas.ts';
+
+const roomGenderSchema = z.enum(ROOM_GENDERS).meta({ id: 'RoomGender' });
+
+const occupantSchema = z
+  .object({
+    stayId: idSchema,
+    pilgrimId: idSchema,
+    fullName: z.string(),
+    gender: genderSchema,
+    groupName: z.string().nullable(),
+    familyCode: z.string().nullable(),
+    needsWheelchair: z.boolean(),
+  })
+  .meta({ id: 'Occupant' });
+export type Occupant = z.output<typeof occupantSchema>;
+
+export const roomSchema = z
+  .object({
+    id: idSchema,
+    hotelId: idSchema,
+    number: z.string(),
+    capacity: z.int(),
+    gender: roomGenderSchema,
+    isAccessible: z.boolean(),
+    freeBedCount: z.int(),
+    occupants: z.array(occupantSchema),
+  })
+  .meta({ id: 'Room' });
+export type Room = z.output<typeof roomSchema>;
+
+export const roomInputSchema = z
+  .object({
+    hotelId: idSchema,
+    number: identifierSchema.min(1).max(MAX_ROOM_NUMBER_LENGTH),
+    capacity: z.int().min(MIN_ROOM_CAPACITY).max(MAX_ROOM_CAPACITY),
+    gender: roomGenderSchema,
+    isAccessible: z.boolean().optional(),
+  })
+  .meta({ id: 'RoomInput' });
+export type RoomInput = z.output<typeof roomInputSchema>;
+
+export const roomPatchSchema = roomInputSchema.partial().meta({ id: 'RoomPatch' });
+
+export const roomQuerySchema = searchQuerySchema.extend({ hotelId: idSchema.optional() });
+export type RoomQuery = z.output<typeof roomQuerySchema>;

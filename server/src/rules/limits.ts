@@ -1,0 +1,17 @@
+export const MAX_BODY_BYTES = 100 * 1024;
+export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 20_000;
+export const MAX_IMPORT_COLUMNS = 100;
+export const MAX_PAGE_SIZE = 500;
+export const MAX_BATCH_SIZE = 500;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_TEXT_LENGTH = 4000;
+export const MAX_CARD_CODE_LENGTH = 500;
+export const MAX_ROOM_NUMBER_LENGTH = 20;
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 128;
+export const MIN_ROOM_CAPACITY = 1;
+export const MAX_ROOM_CAPACITY = 8;
+export const MAX_FLIGHT_EXPECTED_COUNT = 100_000;
+export const MIN_YEAR = 1900;
+export const MAX_YEAR = 2200;

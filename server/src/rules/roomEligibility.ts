@@ -1,0 +1,64 @@
+import type { Gender, RoomGender } from './enums.ts';
+import { toComparisonKey } from './text.ts';
+
+export type RoomRefusalCode = 'ROOM_FULL' | 'GENDER_MISMATCH' | 'GROUP_MISMATCH';
+
+export interface RoomConstraints {
+  capacity: number;
+  gender: RoomGender;
+}
+
+export interface OccupantAttributes {
+  gender: Gender;
+  groupName: string | null;
+  familyCode: string | null;
+}
+
+function areEqualAndNotEmpty(first: string | null, second: string | null): boolean {
+  const firstKey = toComparisonKey(first);
+  return firstKey !== null && firstKey === toComparisonKey(second);
+}
+
+export function isSameGroup(first: OccupantAttributes, second: OccupantAttributes): boolean {
+  return areEqualAndNotEmpty(first.groupName, second.groupName);
+}
+
+export function isSameFamily(first: OccupantAttributes, second: OccupantAttributes): boolean {
+  return isSameGroup(first, second) && areEqualAndNotEmpty(first.familyCode, second.familyCode);
+}
+
+/** Returns why `pilgrim` cannot join `occupants` in `room`, or null if the check-in is allowed. */
+export function findRoomRefusal(
+  room: RoomConstraints,
+  occupants: readonly OccupantAttributes[],
+  pilgrim: OccupantAttributes,
+): RoomRefusalCode | null {
+  if (room.gender !== 'family' && room.gender !== pilgrim.gender) return 'GENDER_MISMATCH';
+  if (occupants.length >= room.capacity) return 'ROOM_FULL';
+  if (room.gender === 'family' && !occupants.every((occupant) => isSameGroup(occupant, pilgrim))) {
+    return 'GROUP_MISMATCH';
+  }
+  return null;
+}
+
+/** Returns the first rule that `occupants` together break in `room`, or null. */
+export function findOccupancyViolation(
+  room: RoomConstraints,
+  occupants: readonly OccupantAttributes[],
+): RoomRefusalCode | null {
+  for (const [index, occupant] of occupants.entries()) {
+    const refusal = findRoomRefusal(room, occupants.slice(0, index), occupant);
+    if (refusal) return refusal;
+  }
+  return null;
+}
+
+/** True if an occupant has the other gender than `pilgrim` and is not of the same family. */
+export function mixesUnrelatedGenders(
+  occupants: readonly OccupantAttributes[],
+  pilgrim: OccupantAttributes,
+): boolean {
+  return occupants.some(
+    (occupant) => occupant.gender !== pilgrim.gender && !isSameFamily(occupant, pilgrim),
+  );
+}

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import https from 'node:https';
+import type { AddressInfo } from 'node:net';
+import { createApp, type AppOptions } from './app.ts';
+import type { Runtime } from './runtime.ts';
+
+/** Longer than the app's 30 s polling interval, so that a phone reuses its TLS connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+export interface ServerOptions extends AppOptions {
+  host: string;
+  port: number;
+  tls?: { cert: Buffer; key: Buffer };
+}
+
+export interface RunningServer {
+  port: number;
+  /** Finishes the requests in flight, then closes the database connections. */
+  stop: () => Promise<void>;
+}
+
+export async function startServer(
+  runtime: Runtime,
+  options: ServerOptions,
+): Promise<RunningServer> {
+  const app = createApp(runtime, options);
+  const httpServer = options.tls ? https.createServer(options.tls, app) : http.createServer(app);
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  await once(httpServer.listen(options.port, options.host), 'listening');
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    async stop() {
+      await once(httpServer.close(), 'close');
+      await runtime.pool.end();
+    },
+  };
+}
+
+export function stopOnSignal(server: RunningServer): void {
+  const signalled = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  void signalled.then(server.stop).then(() => process.exit(0));
+}
