@@ -1,0 +1,47 @@
+import { getAdapter, type AxiosAdapter } from 'axios';
+import { deviceAppLifecycle, type AppLifecycle } from './appLifecycle';
+import { deviceBiometrics, type Biometrics } from './biometrics';
+import { deviceCipher, type Cipher } from './cipher';
+import { deviceDateTimePicker, type DateTimePicker } from './dateTimePicker';
+import { deviceFilePicker, type FilePicker } from './filePicker';
+import { deviceFileSharing, type FileSharing } from './fileSharing';
+import { deviceKeyValueStorage, type KeyValueStorage } from './keyValueStorage';
+import { deviceLocalization, type Localization } from './localization';
+import { createDeviceNetworkStatus, type NetworkStatus } from './networkStatus';
+import { deviceSecureStorage, type SecureStorage } from './secureStorage';
+import { deviceSystemLinks, type SystemLinks } from './systemLinks';
+
+/** Everything that the app needs from the phone. An entry point or a test supplies it. */
+export interface DeviceServices {
+  apiUrl: string;
+  httpTransport: AxiosAdapter;
+  appLifecycle: AppLifecycle;
+  biometrics: Biometrics;
+  cipher: Cipher;
+  dateTimePicker: DateTimePicker;
+  filePicker: FilePicker;
+  fileSharing: FileSharing;
+  keyValueStorage: KeyValueStorage;
+  localization: Localization;
+  networkStatus: NetworkStatus;
+  secureStorage: SecureStorage;
+  systemLinks: SystemLinks;
+}
+
+export function createDeviceServices(apiUrl: string): DeviceServices {
+  return {
+    apiUrl,
+    httpTransport: getAdapter('xhr'),
+    appLifecycle: deviceAppLifecycle,
+    biometrics: deviceBiometrics,
+    cipher: deviceCipher,
+    dateTimePicker: deviceDateTimePicker,
+    filePicker: deviceFilePicker,
+    fileSharing: deviceFileSharing,
+    keyValueStorage: deviceKeyValueStorage,
+    localization: deviceLocalization,
+    networkStatus: createDeviceNetworkStatus(apiUrl),
+    secureStorage: deviceSecureStorage,
+    systemLinks: deviceSystemLinks,
+  };
+}

@@ -1,0 +1,8 @@
+// Metro resolves an imported asset to its numeric id.
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+// moment ships no declarations for its locale files.
+declare module 'moment/locale/*';
