@@ -1,0 +1,85 @@
+import { usePreventRemove } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { AppForm } from '../../../hooks/useAppForm';
+import { useCurrentStaff } from '../../../hooks/useSession';
+import { spacing } from '../../../theme/tokens';
+import { AppButton } from '../../ui/AppButton';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { InlineAlert } from '../../ui/InlineAlert';
+import { useShowToast } from '../../ui/Toast';
+import { AppScreen, type AppScreenProps } from '../common/AppScreen';
+import { navigateBack } from '../common/navigation';
+
+interface FormScreenProps<TValues extends FieldValues, TOutput> extends Omit<
+  AppScreenProps,
+  'footer'
+> {
+  form: AppForm<TValues, TOutput>;
+  submitLabel?: string;
+  successMessage?: string;
+  /** Navigates away after a save; back by default. */
+  onSaved?: () => void;
+}
+
+/** A form with its pinned submit button, a toast after saving, and a question before discarding edits. */
+export function FormScreen<TValues extends FieldValues, TOutput>({
+  form,
+  submitLabel,
+  successMessage,
+  onSaved = navigateBack,
+  children,
+  ...screenProps
+}: FormScreenProps<TValues, TOutput>): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const isSignedIn = useCurrentStaff() !== null;
+  const [isLeaving, setIsLeaving] = useState(false);
+  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
+  const allowRemoval = usePreventRemove(
+    form.isDirty && isSignedIn && !isLeaving,
+    setBlockedNavigation,
+  );
+
+  async function submitAndLeave(): Promise<void> {
+    if (!(await form.submit())) return;
+    showToast(successMessage ?? t('common.saved'));
+    setIsLeaving(true);
+    allowRemoval();
+    onSaved();
+  }
+
+  function discardEdits(): void {
+    setIsLeaving(true);
+    blockedNavigation?.repeat();
+  }
+
+  return (
+    <AppScreen
+      {...screenProps}
+      footer={
+        <>
+          {!!form.errorMessage && <InlineAlert tone="danger" title={form.errorMessage} />}
+          <AppButton label={submitLabel ?? t('common.save')} onPress={submitAndLeave} />
+        </>
+      }
+    >
+      <View style={styles.fields}>{children}</View>
+      {blockedNavigation && (
+        <ConfirmDialog
+          title={t('common.discardTitle')}
+          message={t('common.discardMessage')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.keepEditing')}
+          isDestructive
+          onConfirm={discardEdits}
+          onClose={() => setBlockedNavigation(null)}
+        />
+      )}
+    </AppScreen>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: spacing.gutter } });

@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { mixesUnrelatedGenders } from '../../../../server/src/rules/roomEligibility';
+import type { Pilgrim } from '../../../api/generated/api';
+import type { RoomOption } from '../../../domain/roomOptions';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
+import { useAssignRoom } from '../../../hooks/useHousing';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { layout } from '../../../theme/layout';
+import { AppButton } from '../../ui/AppButton';
+import { AppText } from '../../ui/AppText';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { InlineAlert } from '../../ui/InlineAlert';
+import { useShowToast } from '../../ui/Toast';
+import { useDisclosure } from '../../ui/useDisclosure';
+import { navigateBack } from '../common/navigation';
+import type { SelectedHotel } from './useHotelSelection';
+
+interface RoomConfirmationProps {
+  pilgrim: Pilgrim;
+  hotel: SelectedHotel;
+  /** The room as it was when the user chose it; the server has the last word on its beds. */
+  option: RoomOption;
+  /** The stay to move; undefined for a check-in. */
+  stayId: string | undefined;
+}
+
+/** The footer of the room step: the chosen room, any refusal, and the button that saves. */
+export function RoomConfirmation({
+  pilgrim,
+  hotel,
+  option: { room, refusal },
+  stayId,
+}: RoomConfirmationProps): ReactNode {
+  const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
+  const { describeError } = useErrorMessages();
+  const showToast = useShowToast();
+  const assignRoom = useAssignRoom();
+  const mixedGenderDialog = useDisclosure();
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+
+  async function saveAssignment(): Promise<void> {
+    setFailureMessage(null);
+    try {
+      await assignRoom({ pilgrimId: pilgrim.id, roomId: room.id, stayId });
+      showToast(t('housing.assignedToast', { name: pilgrim.fullName, number: room.number }));
+      navigateBack();
+    } catch (error) {
+      setFailureMessage(describeError(error));
+    }
+  }
+
+  const refusalMessage =
+    refusal && t(refusal === 'ROOM_FULL' ? 'housing.roomIsFull' : `errors.codes.${refusal}`);
+  const alertTitle = refusalMessage ?? failureMessage;
+  return (
+    <>
+      {alertTitle !== null && <InlineAlert tone="danger" title={alertTitle} />}
+      <View style={layout.spreadRow}>
+        <AppText color="textMuted" style={layout.shrink}>
+          {joinDetails(hotel.name, t(`housing.cityName.${hotel.city}`))}
+        </AppText>
+        <AppText variant="bodyBold">{t('housing.roomTitle', { number: room.number })}</AppText>
+      </View>
+      <AppButton
+        label={t(stayId ? 'housing.confirmMove' : 'housing.confirmCheckIn')}
+        isDisabled={refusal !== null}
+        onPress={
+          mixesUnrelatedGenders(room.occupants, pilgrim) ? mixedGenderDialog.open : saveAssignment
+        }
+      />
+      {mixedGenderDialog.isOpen && (
+        <ConfirmDialog
+          title={t('housing.mixedGenderTitle')}
+          message={t('housing.mixedGenderMessage', { name: pilgrim.fullName, number: room.number })}
+          confirmLabel={t('housing.mixedGenderConfirm')}
+          onConfirm={saveAssignment}
+          onClose={mixedGenderDialog.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+export { default as admin } from './admin.json';
+export { default as auth } from './auth.json';
+export { default as common } from './common.json';
+export { default as dashboard } from './dashboard.json';
+export { default as errors } from './errors.json';
+export { default as flights } from './flights.json';
+export { default as housing } from './housing.json';
+export { default as imports } from './imports.json';
+export { default as issues } from './issues.json';
+export { default as offline } from './offline.json';
+export { default as pilgrims } from './pilgrims.json';
+export { default as reception } from './reception.json';
+export { default as settings } from './settings.json';

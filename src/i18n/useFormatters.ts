@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Language } from '../../server/src/rules/enums';
+import { isRtlLanguage, selectLanguage } from '../domain/preferences';
+import { isolateValue } from './bidi';
+import { formatDate, type DateStyle } from './dates';
+
+const RIGHT_TO_LEFT_MARK = '\u200F';
+
+type OptionalText = string | null | undefined | false;
+
+/** Puts each non-empty text on its own line. */
+export function joinLines(...lines: OptionalText[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
+export interface Formatters {
+  language: Language;
+  formatDate: (value: string | Date, style: DateStyle) => string;
+  /** Joins the non-empty `parts` with middle dots, in reading order. */
+  joinDetails: (...parts: OptionalText[]) => string;
+}
+
+export function useFormatters(): Formatters {
+  const language = selectLanguage([useTranslation().i18n.language]);
+  return useMemo(() => {
+    const isRtl = isRtlLanguage(language);
+    return {
+      language,
+      formatDate: (value, style) => formatDate(value, style, language),
+      joinDetails(...parts) {
+        const text = parts.flatMap((part) => (part ? isolateValue(part, isRtl) : [])).join(' · ');
+        // Android takes a paragraph's direction from its first strong character outside isolates.
+        return isRtl && text ? RIGHT_TO_LEFT_MARK + text : text;
+      },
+    };
+  }, [language]);
+}
