@@ -4,5 +4,10 @@ declare module '*.png' {
   export default assetId;
 }
 
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}
+
 // moment ships no declarations for its locale files.
 declare module 'moment/locale/*';

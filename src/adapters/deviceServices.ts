@@ -8,6 +8,7 @@ import { deviceFileSharing, type FileSharing } from './fileSharing';
 import { deviceKeyValueStorage, type KeyValueStorage } from './keyValueStorage';
 import { deviceLocalization, type Localization } from './localization';
 import { createDeviceNetworkStatus, type NetworkStatus } from './networkStatus';
+import { createDeviceScanFeedback, type ScanFeedback } from './scanFeedback';
 import { deviceSecureStorage, type SecureStorage } from './secureStorage';
 import { deviceSystemLinks, type SystemLinks } from './systemLinks';
 
@@ -24,6 +25,7 @@ export interface DeviceServices {
   keyValueStorage: KeyValueStorage;
   localization: Localization;
   networkStatus: NetworkStatus;
+  scanFeedback: ScanFeedback;
   secureStorage: SecureStorage;
   systemLinks: SystemLinks;
 }
@@ -41,6 +43,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     keyValueStorage: deviceKeyValueStorage,
     localization: deviceLocalization,
     networkStatus: createDeviceNetworkStatus(apiUrl),
+    scanFeedback: createDeviceScanFeedback(),
     secureStorage: deviceSecureStorage,
     systemLinks: deviceSystemLinks,
   };

@@ -6,6 +6,11 @@ import { groupItems } from './collections';
 const opActionSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('receivePilgrim'), payload: z.object({}) }),
   z.object({
+    kind: z.literal('undoReceive'),
+    // Names the receive by its key while that op is on this phone, and otherwise by its time.
+    payload: z.object({ receiveOpId: z.string().optional(), receivedAt: z.string().nullish() }),
+  }),
+  z.object({
     kind: z.literal('reportIssue'),
     payload: z.object({ category: z.enum(ISSUE_CATEGORIES), note: z.string() }),
   }),

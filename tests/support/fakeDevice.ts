@@ -97,6 +97,7 @@ export function createFakeDevice(apiUrl: string, httpTransport: DeviceServices['
     keyValueStorage: createInMemoryStorage(),
     localization: { getLanguageTags: () => ['en-US'], applyLayoutDirection: doNothing },
     networkStatus: createEventSource(),
+    scanFeedback: { playSignal: doNothing, keepScreenAwake: () => doNothing },
     secureStorage: createInMemoryStorage(),
     systemLinks: { openAppSettings: doNothing, openUrl: doNothing },
   } satisfies DeviceServices;

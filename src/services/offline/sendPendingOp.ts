@@ -13,6 +13,8 @@ function requestOp(api: Api, op: PendingOp): Promise<AxiosResponse<{ id: string 
   switch (op.kind) {
     case 'receivePilgrim':
       return api.receivePilgrim(op.recordId, { receivedAt: op.createdAt }, options);
+    case 'undoReceive':
+      return api.undoReceive(op.recordId, { ...op.payload, undoneAt: op.createdAt }, options);
     case 'reportIssue':
       return api.reportIssue(op.recordId, { ...op.payload, reportedAt: op.createdAt }, options);
   }

@@ -5,7 +5,8 @@ import { getPilgrim } from '../pilgrims/queries.ts';
 import { pilgrimListSchema, pilgrimSchema } from '../pilgrims/schemas.ts';
 import { lookUpPilgrims } from './lookup.ts';
 import { receivePilgrim } from './receive.ts';
-import { lookupQuerySchema, receiveInputSchema } from './schemas.ts';
+import { lookupQuerySchema, receiveInputSchema, undoReceiveInputSchema } from './schemas.ts';
+import { undoReceive } from './undoReceive.ts';
 
 export const receptionRoutes = [
   defineRoute({
@@ -30,5 +31,17 @@ export const receptionRoutes = [
     response: pilgrimSchema,
     replay: replayPathRecord(getPilgrim),
     handler: (context, { params, body }) => receivePilgrim(context, params.id, body.receivedAt),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/pilgrims/{id}/undo-receive',
+    operationId: 'undoReceive',
+    summary: 'Return a received pilgrim to expected',
+    role: 'supervisor',
+    params: idParamsSchema,
+    body: undoReceiveInputSchema,
+    response: pilgrimSchema,
+    replay: replayPathRecord(getPilgrim),
+    handler: (context, { params, body }) => undoReceive(context, params.id, body),
   }),
 ];

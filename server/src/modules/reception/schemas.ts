@@ -12,3 +12,12 @@ export const receiveInputSchema = z
       .describe("A missing or future value becomes the server's time"),
   })
   .meta({ id: 'ReceiveInput' });
+
+export const undoReceiveInputSchema = z
+  .object({
+    receiveOpId: z.string().nullish().describe('The Idempotency-Key of the receive to undo'),
+    receivedAt: timestampSchema.nullish().describe('Names the receive when its key is not known'),
+    undoneAt: timestampSchema.nullish().describe("The receiver's 5 minutes run to this time"),
+  })
+  .meta({ id: 'UndoReceiveInput' });
+export type UndoReceiveInput = z.output<typeof undoReceiveInputSchema>;
