@@ -2,6 +2,7 @@ import type { Gender, RoomGender } from './enums.ts';
 import { toComparisonKey } from './text.ts';
 
 export type RoomRefusalCode = 'ROOM_FULL' | 'GENDER_MISMATCH' | 'GROUP_MISMATCH';
+export type PlanRefusalCode = RoomRefusalCode | 'FAMILY_MISMATCH';
 
 export interface RoomConstraints {
   capacity: number;
@@ -13,6 +14,13 @@ export interface OccupantAttributes {
   groupName: string | null;
   familyCode: string | null;
 }
+
+/** `findRoomRefusal` or `findPlanRefusal`. */
+export type EligibilityRule = (
+  room: RoomConstraints,
+  occupants: readonly OccupantAttributes[],
+  pilgrim: OccupantAttributes,
+) => PlanRefusalCode | null;
 
 function areEqualAndNotEmpty(first: string | null, second: string | null): boolean {
   const firstKey = toComparisonKey(first);
@@ -60,5 +68,17 @@ export function mixesUnrelatedGenders(
 ): boolean {
   return occupants.some(
     (occupant) => occupant.gender !== pilgrim.gender && !isSameFamily(occupant, pilgrim),
+  );
+}
+
+/** The rule of a plan, batch or swap, where nobody is asked to confirm a mixed room. */
+export function findPlanRefusal(
+  room: RoomConstraints,
+  occupants: readonly OccupantAttributes[],
+  pilgrim: OccupantAttributes,
+): PlanRefusalCode | null {
+  return (
+    findRoomRefusal(room, occupants, pilgrim) ??
+    (mixesUnrelatedGenders(occupants, pilgrim) ? 'FAMILY_MISMATCH' : null)
   );
 }

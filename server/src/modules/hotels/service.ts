@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
 import { filterContains, filterEquals } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
@@ -36,6 +36,22 @@ function selectHotels(db: Database) {
 
 export async function getHotel(db: Database, id: string): Promise<Hotel> {
   return requireRecord(await selectHotels(db).where(eq(hotels.id, id)), hotels, id);
+}
+
+/** Cheaper than `getHotel`: it stops at the first room with a free bed. */
+export async function hasFreeBed(db: Database, hotelId: string): Promise<boolean> {
+  const occupancy = db
+    .select({ openStayCount: count().as('open_stay_count') })
+    .from(stays)
+    .where(and(eq(stays.roomId, rooms.id), isNull(stays.checkOutAt)))
+    .as('occupancy');
+  const roomRows = await db
+    .select({ id: rooms.id })
+    .from(rooms)
+    .crossJoinLateral(occupancy)
+    .where(and(eq(rooms.hotelId, hotelId), gt(rooms.capacity, occupancy.openStayCount)))
+    .limit(1);
+  return roomRows.length > 0;
 }
 
 export function listHotels(db: Database, query: HotelQuery): Promise<Page<Hotel>> {

@@ -43,12 +43,21 @@ export async function attachOccupants(db: Database, roomRows: RoomRow[]): Promis
   });
 }
 
-/** Locks a room until the transaction ends and returns it with its occupants. */
-export async function lockRoom(db: Database, id: string): Promise<Room> {
-  const roomRows = await db.select().from(rooms).where(eq(rooms.id, id)).for('no key update');
+/** Locks rooms in id order until the transaction ends and returns them with their occupants. */
+export async function lockRooms(db: Database, ids: string[]): Promise<Room[]> {
+  const roomRows = await db
+    .select()
+    .from(rooms)
+    .where(matchAny(rooms.id, ids))
+    .orderBy(rooms.id)
+    .for('no key update');
   // Read the occupants in a separate statement: READ COMMITTED takes its snapshot before the
   // row lock is granted.
-  return requireRecord(await attachOccupants(db, roomRows), rooms, id);
+  return attachOccupants(db, roomRows);
+}
+
+export async function lockRoom(db: Database, id: string): Promise<Room> {
+  return requireRecord(await lockRooms(db, [id]), rooms, id);
 }
 
 /** Call after editing a room or an occupant; the error rolls the edit back. */

@@ -1,11 +1,14 @@
+import { getOnlyRow } from '../../db/records.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { createPageSchema, idParamsSchema } from '../../http/fieldSchemas.ts';
 import { replayCreatedRecord, replayPathRecord } from '../../http/idempotency.ts';
 import { getPilgrim } from '../pilgrims/queries.ts';
 import { pilgrimSchema } from '../pilgrims/schemas.ts';
+import { checkOutStays, reactivatePilgrims } from './checkOut.ts';
+import { groupRoutes } from './groupRoutes.ts';
 import { getStay, listOpenStays } from './queries.ts';
 import { moveInputSchema, stayInputSchema, stayQuerySchema, staySchema } from './schemas.ts';
-import { checkInPilgrim, checkOutStay, moveStay, reactivatePilgrim } from './service.ts';
+import { checkInPilgrim, moveStay } from './service.ts';
 
 export const stayRoutes = [
   defineRoute({
@@ -51,7 +54,7 @@ export const stayRoutes = [
     params: idParamsSchema,
     response: staySchema,
     replay: replayPathRecord(getStay),
-    handler: (context, { params }) => checkOutStay(context, params.id),
+    handler: async (context, { params }) => getOnlyRow(await checkOutStays(context, [params.id])),
   }),
   defineRoute({
     method: 'post',
@@ -62,6 +65,8 @@ export const stayRoutes = [
     params: idParamsSchema,
     response: pilgrimSchema,
     replay: replayPathRecord(getPilgrim),
-    handler: (context, { params }) => reactivatePilgrim(context, params.id),
+    handler: async (context, { params }) =>
+      getOnlyRow(await reactivatePilgrims(context, [params.id])),
   }),
+  ...groupRoutes,
 ];

@@ -1,0 +1,134 @@
+import { and, count, eq, exists, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { filterEquals, matchAny } from '../../db/conditions.ts';
+import type { Database } from '../../db/database.ts';
+import { selectPage, type Page, type SortOrder } from '../../db/pagination.ts';
+import { flights, pilgrims } from '../../db/schema/index.ts';
+import { createIdSortKey } from '../../db/sortOrders.ts';
+import { textSchema, timestampSchema, type SearchQuery } from '../../http/fieldSchemas.ts';
+import type { PilgrimStatus } from '../../rules/enums.ts';
+import { HOUR_MS, OPERATIONAL_TIME_ZONE } from '../../rules/operationalDay.ts';
+import { toComparisonKey } from '../../rules/text.ts';
+import type { ServiceContext } from '../../runtime.ts';
+import { selectPilgrims } from '../pilgrims/queries.ts';
+import type { Pilgrim } from '../pilgrims/schemas.ts';
+import { filterBySearch } from '../pilgrims/search.ts';
+import type { GroupArrival, GroupFilter, GroupMemberQuery } from './groupSchemas.ts';
+
+/** Later arrivals are not searched for received pilgrims: that would read the rest of the season. */
+const MAX_EARLY_ARRIVAL_MS = 24 * HOUR_MS;
+
+type Arrival = Omit<GroupArrival, 'groups'>;
+
+export function filterByGroup({ groupName, flightId, arrivalDate }: GroupFilter): SQL | undefined {
+  return and(
+    filterEquals(pilgrims.groupKey, groupName && (toComparisonKey(groupName) ?? '')),
+    filterEquals(pilgrims.flightId, flightId),
+    filterEquals(pilgrims.arrivalDate, arrivalDate),
+  );
+}
+
+export function listGroupMembers(db: Database, query: GroupMemberQuery): Promise<Page<Pilgrim>> {
+  return selectPage(
+    selectPilgrims(db),
+    filterByGroup(query),
+    { keys: [createIdSortKey(pilgrims)] },
+    query,
+  );
+}
+
+/** Every flight, and every date on which pilgrims arrive without one. */
+function buildArrivalsSubquery(db: Database) {
+  const flightArrivals = db
+    .select({
+      id: sql<string>`${flights.id}::text`.as('arrival_id'),
+      flightId: sql<string | null>`${flights.id}`.as('arrival_flight_id'),
+      flightCode: sql<string | null>`${flights.flightCode}`.as('arrival_flight_code'),
+      arrivalDate: sql<string | null>`null::date`.as('arrival_day'),
+      arrivalAt: flights.arrivalAt,
+    })
+    .from(flights);
+  const dateArrivals = db
+    .select({
+      id: sql<string>`${pilgrims.arrivalDate}::text`,
+      flightId: sql<string | null>`null::uuid`,
+      flightCode: sql<string | null>`null::text`,
+      arrivalDate: pilgrims.arrivalDate,
+      arrivalAt: sql<Date>`${pilgrims.arrivalDate}::timestamp at time zone ${OPERATIONAL_TIME_ZONE}`,
+    })
+    .from(pilgrims)
+    .where(isNotNull(pilgrims.arrivalDate))
+    .groupBy(pilgrims.arrivalDate);
+  // Sorted before the caller filters it, so that the scan of pilgrims ends with the page.
+  return flightArrivals
+    .unionAll(dateArrivals)
+    .orderBy(sql`arrival_at desc, arrival_id desc`)
+    .as('arrivals');
+}
+
+/** Reads a page of the arrivals that have a pilgrim matching `memberFilter`, latest first. */
+function listArrivals(
+  { db, now }: ServiceContext,
+  memberFilter: SQL | undefined,
+  query: SearchQuery,
+): Promise<Page<Arrival>> {
+  const arrivals = buildArrivalsSubquery(db);
+  const latestFirst: SortOrder<Arrival> = {
+    keys: [
+      { expression: arrivals.arrivalAt, schema: timestampSchema, getValue: (row) => row.arrivalAt },
+      { expression: arrivals.id, schema: textSchema, getValue: (row) => row.id },
+    ],
+    isDescending: true,
+  };
+  const isOnArrival = or(
+    eq(pilgrims.flightId, arrivals.flightId),
+    eq(pilgrims.arrivalDate, arrivals.arrivalDate),
+  );
+  const filter = and(
+    sql`${arrivals.arrivalAt} <= ${new Date(now.getTime() + MAX_EARLY_ARRIVAL_MS)}`,
+    exists(db.select({ id: pilgrims.id }).from(pilgrims).where(and(isOnArrival, memberFilter))),
+  );
+  return selectPage(db.select().from(arrivals), filter, latestFirst, query);
+}
+
+function countWithStatus(status: PilgrimStatus): SQL<number> {
+  return sql<number>`(count(*) filter (where ${eq(pilgrims.status, status)}))::int`;
+}
+
+/**
+ * Lists the groups in which somebody has been received. It pages by arrival, so that only the
+ * pilgrims of one page's flights are aggregated.
+ */
+export async function listGroupArrivals(
+  context: ServiceContext,
+  query: SearchQuery,
+): Promise<Page<GroupArrival>> {
+  const memberFilter = and(
+    isNotNull(pilgrims.groupKey),
+    ne(pilgrims.status, 'expected'),
+    filterBySearch(query.search),
+  );
+  const page = await listArrivals(context, memberFilter, query);
+  const flightIds = page.items.flatMap((arrival) => arrival.flightId ?? []);
+  const arrivalDates = page.items.flatMap((arrival) => arrival.arrivalDate ?? []);
+  const rows = await context.db
+    .select({
+      arrivalId: sql<string>`coalesce(${pilgrims.flightId}::text, ${pilgrims.arrivalDate}::text)`,
+      summary: {
+        groupName: sql<string>`mode() within group (order by ${pilgrims.groupName})`,
+        pilgrimCount: count(),
+        awaitingRoomCount: countWithStatus('received'),
+        housedCount: countWithStatus('housed'),
+      },
+    })
+    .from(pilgrims)
+    .where(or(matchAny(pilgrims.flightId, flightIds), matchAny(pilgrims.arrivalDate, arrivalDates)))
+    .groupBy(pilgrims.flightId, pilgrims.arrivalDate, pilgrims.groupKey)
+    .having(sql`bool_or(${memberFilter})`)
+    .orderBy(sql`length(${pilgrims.groupKey})`, pilgrims.groupKey);
+  const rowsByArrivalId = Map.groupBy(rows, (row) => row.arrivalId);
+  const items = page.items.map((arrival) => ({
+    ...arrival,
+    groups: (rowsByArrivalId.get(arrival.id) ?? []).map((row) => row.summary),
+  }));
+  return { ...page, items };
+}
