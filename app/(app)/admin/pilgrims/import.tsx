@@ -105,7 +105,7 @@ export default function ImportPilgrimsScreen(): ReactNode {
           <ListItem
             key={rowNumber}
             title={t('imports.row', { rowNumber })}
-            subtitle={t(`imports.rowError.${code}`)}
+            subtitle={t(`imports.rowError.${code === 'REQUIRED' ? code : 'INVALID_VALUE'}`)}
           />
         ))}
       </RowGroup>

@@ -1,10 +1,18 @@
 import { deleteRecord } from '../../db/records.ts';
 import { rooms } from '../../db/schema/index.ts';
 import { defineResourceRoutes } from '../../http/defineResourceRoutes.ts';
-import { roomInputSchema, roomPatchSchema, roomQuerySchema, roomSchema } from './schemas.ts';
-import { createRoom, getRoom, listRooms, updateRoom } from './service.ts';
+import { defineRoute } from '../../http/defineRoute.ts';
+import {
+  roomInputSchema,
+  roomPatchSchema,
+  roomQuerySchema,
+  roomRangeInputSchema,
+  roomRangeResultSchema,
+  roomSchema,
+} from './schemas.ts';
+import { createRoom, createRoomRange, getRoom, listRooms, updateRoom } from './service.ts';
 
-export const roomRoutes = defineResourceRoutes({
+const resourceRoutes = defineResourceRoutes({
   path: '/rooms',
   name: 'Room',
   pluralName: 'Rooms',
@@ -21,3 +29,23 @@ export const roomRoutes = defineResourceRoutes({
   updateRecord: ({ db }, id, patch) => updateRoom(db, id, patch),
   deleteRecord: ({ db }, id) => deleteRecord(db, rooms, id),
 });
+
+export const roomRoutes = [
+  ...resourceRoutes,
+  defineRoute({
+    method: 'post',
+    path: '/rooms/range',
+    operationId: 'createRoomRange',
+    summary: 'Create the same rooms on a range of floors',
+    role: 'admin',
+    body: roomRangeInputSchema,
+    response: roomRangeResultSchema,
+    status: 201,
+    replay: {
+      saveResult: (result) => result,
+      loadResponse: (_context, _input, savedResult) =>
+        roomRangeResultSchema.parseAsync(savedResult),
+    },
+    handler: ({ db }, { body }) => createRoomRange(db, body),
+  }),
+];

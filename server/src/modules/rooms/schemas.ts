@@ -2,10 +2,14 @@ import { z } from 'zod';
 import { idSchema, searchQuerySchema } from '../../http/fieldSchemas.ts';
 import { ROOM_GENDERS } from '../../rules/enums.ts';
 import {
+  MAX_FLOOR,
   MAX_ROOM_CAPACITY,
   MAX_ROOM_NUMBER_LENGTH,
+  MAX_ROOM_ON_FLOOR,
+  MAX_ROOM_RANGE_SIZE,
   MIN_ROOM_CAPACITY,
 } from '../../rules/limits.ts';
+import { countRoomsInRange } from '../../rules/roomRange.ts';
 import { genderSchema, identifierSchema } from '../pilgrims/schemas.ts';
 
 const roomGenderSchema = z.enum(ROOM_GENDERS).meta({ id: 'RoomGender' });
@@ -52,3 +56,33 @@ export const roomPatchSchema = roomInputSchema.partial().meta({ id: 'RoomPatch' 
 
 export const roomQuerySchema = searchQuerySchema.extend({ hotelId: idSchema.optional() });
 export type RoomQuery = z.output<typeof roomQuerySchema>;
+
+const floorSchema = z.int().min(0).max(MAX_FLOOR);
+const roomOnFloorSchema = z.int().min(0).max(MAX_ROOM_ON_FLOOR);
+
+export const roomRangeInputSchema = roomInputSchema
+  .omit({ number: true })
+  .extend({
+    firstFloor: floorSchema,
+    lastFloor: floorSchema,
+    firstRoom: roomOnFloorSchema,
+    lastRoom: roomOnFloorSchema,
+  })
+  .refine(
+    (range) => countRoomsInRange(range) > 0,
+    'Expected firstFloor <= lastFloor and firstRoom <= lastRoom',
+  )
+  .refine(
+    (range) => countRoomsInRange(range) <= MAX_ROOM_RANGE_SIZE,
+    `Expected at most ${MAX_ROOM_RANGE_SIZE} rooms`,
+  )
+  .meta({ id: 'RoomRangeInput' });
+export type RoomRangeInput = z.output<typeof roomRangeInputSchema>;
+
+export const roomRangeResultSchema = z
+  .object({
+    createdCount: z.int(),
+    skippedCount: z.int().describe('Numbers that the hotel already had'),
+  })
+  .meta({ id: 'RoomRangeResult' });
+export type RoomRangeResult = z.output<typeof roomRangeResultSchema>;

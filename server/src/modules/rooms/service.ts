@@ -7,8 +7,9 @@ import { getOnlyRow, requireRecord, updateRecord } from '../../db/records.ts';
 import { rooms } from '../../db/schema/index.ts';
 import { createIdSortKey } from '../../db/sortOrders.ts';
 import { textSchema } from '../../http/fieldSchemas.ts';
+import { listRoomNumbers } from '../../rules/roomRange.ts';
 import { assertOccupancyValid, attachOccupants, type RoomRow } from './occupancy.ts';
-import type { Room, RoomInput, RoomQuery } from './schemas.ts';
+import type { Room, RoomInput, RoomQuery, RoomRangeInput, RoomRangeResult } from './schemas.ts';
 
 /** Sorts shorter room numbers first, so that 999 precedes 1001. */
 export function createRoomNumberSortKeys<TRow>(
@@ -54,4 +55,25 @@ export async function updateRoom(
 ): Promise<void> {
   await updateRecord(db, rooms, id, changes);
   await assertOccupancyValid(db, id);
+}
+
+/** Rooms that the hotel already has stay as they are. */
+export async function createRoomRange(
+  db: Database,
+  input: RoomRangeInput,
+): Promise<RoomRangeResult> {
+  const { hotelId, capacity, gender, isAccessible } = input;
+  const values = listRoomNumbers(input).map((number) => ({
+    hotelId,
+    number,
+    capacity,
+    gender,
+    isAccessible,
+  }));
+  const createdRooms = await db
+    .insert(rooms)
+    .values(values)
+    .onConflictDoNothing()
+    .returning({ id: rooms.id });
+  return { createdCount: createdRooms.length, skippedCount: values.length - createdRooms.length };
 }
