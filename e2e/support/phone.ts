@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { createI18n } from '../../src/i18n/createI18n';
 import { installFakeCamera, showQrCode } from './fakeCamera';
 
@@ -30,21 +30,21 @@ export async function createPhone(
   });
   await installFakeCamera(page);
 
-  const getByRole = (role, name: string | RegExp) => page.getByRole(role, { name, exact: true });
+  // Other tabs, and screens beneath the current one, stay in the document.
+  const filterOnScreen = (locator: Locator) =>
+    locator.filter({ visible: true }).and(page.locator(':not([aria-hidden="true"] *, [inert] *)'));
+  const getByRole = (role, name: string | RegExp) =>
+    filterOnScreen(page.getByRole(role, { name, exact: true }));
   const phone = {
     page,
     t,
     faults,
     getByRole,
     getButton: (name: string | RegExp) => getByRole('button', name),
-    /** Matches whole visible text; screens beneath the current one stay in the document. */
-    getText: (text: string | RegExp) =>
-      page
-        .getByText(text, { exact: true })
-        .filter({ visible: true })
-        .and(page.locator(':not([aria-hidden="true"] *)')),
+
+    getText: (text: string | RegExp) => filterOnScreen(page.getByText(text, { exact: true })),
     getLabelled: (label: string | RegExp) =>
-      page.getByLabel(label, { exact: true }).filter({ visible: true }),
+      filterOnScreen(page.getByLabel(label, { exact: true })),
     /** Of several buttons with that name, presses the topmost: a sheet's comes last in the document. */
     pressButton: (name: string | RegExp) => phone.getButton(name).last().click(),
     /** Presses the first row, card or link that shows `text`. */

@@ -1,3 +1,4 @@
+import { sortByNearestTime } from '../../server/src/rules/arrivalOrder';
 import type { CacheDelta } from '../api/generated/api';
 import type { PilgrimCache } from './pilgrimCache';
 
@@ -10,16 +11,11 @@ interface CacheRefreshPlan {
 
 /** Compares `cache`, with the delta's changed pilgrims already merged, against the server's partitions. */
 export function planCacheRefresh(cache: PilgrimCache, delta: CacheDelta): CacheRefreshPlan {
-  const serverTimeMs = Date.parse(delta.serverTime);
-  const distancesMs = new Map(
-    delta.flights.map((flight) => [
-      flight.id,
-      Math.abs(Date.parse(flight.arrivalAt) - serverTimeMs),
-    ]),
-  );
+  const now = new Date(delta.serverTime);
+  const arrivalsById = new Map(delta.flights.map((flight) => [flight.id, flight.arrivalAt]));
   const listedIds = new Set(delta.partitions.map((partition) => partition.id));
 
-  const downloadIds = delta.partitions
+  const outdatedIds = delta.partitions
     .filter(
       ({ id, isStale, rowCount }) =>
         isStale ||
@@ -27,10 +23,10 @@ export function planCacheRefresh(cache: PilgrimCache, delta: CacheDelta): CacheR
         // A delta lists no deletions; they show as a different row count.
         cache.partitions.get(id)?.pilgrims.length !== rowCount,
     )
-    .map((partition) => partition.id)
-    .sort(
-      (firstId, secondId) => (distancesMs.get(firstId) ?? 0) - (distancesMs.get(secondId) ?? 0),
-    );
+    .map((partition) => partition.id);
 
-  return { downloadIds, purgeIds: [...cache.partitions.keys()].filter((id) => !listedIds.has(id)) };
+  return {
+    downloadIds: sortByNearestTime(outdatedIds, (id) => arrivalsById.get(id) ?? now, now),
+    purgeIds: [...cache.partitions.keys()].filter((id) => !listedIds.has(id)),
+  };
 }

@@ -45,8 +45,12 @@ export function buildCachedDashboard(
   const dayFlights = countedFlights.filter(
     (flight) => getOperationalDate(new Date(flight.arrivalAt)) === day.date,
   );
+  const queuedIssueCount = [...opsByRecordId.values()]
+    .flat()
+    .filter((op) => op.kind === 'reportIssue').length;
   return {
     ...day,
+    openIssueCount: day.openIssueCount + queuedIssueCount,
     ...sumDashboardTotals(dayFlights, countPartition(day.date)),
     flights: dayFlights,
     overnightFlights: countedFlights.filter((flight) => !dayFlights.includes(flight)),

@@ -27,7 +27,7 @@ interface Page<TItem> {
 
 type PageRequest<TItem> = (api: Api, cursor: string | undefined) => Promise<{ data: Page<TItem> }>;
 
-interface QueryOptions {
+export interface QueryOptions {
   isEnabled?: boolean;
 }
 

@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
 import { hasErrorCode } from '../api/errors';
 import type { ListPilgrimsParams, Pilgrim, PilgrimEvent } from '../api/generated/api';
-import type { OpAction, PendingOp } from '../domain/pendingOps';
 import { findCachedPilgrim } from '../domain/pilgrimCache';
 import { applyPilgrimOps } from '../domain/pilgrimOps';
-import { useApiQuery, usePagedQuery, type DataSource } from './useApiQuery';
-import { useAppServices } from './useAppServices';
+import { useApiQuery, usePagedQuery, type DataSource, type QueryOptions } from './useApiQuery';
 import { useEffectiveOps } from './usePendingOps';
 import { usePilgrimCache } from './usePilgrimCache';
 
@@ -24,10 +22,15 @@ export function usePilgrim(pilgrimId: string): DataSource<Pilgrim> {
   return { ...source, data: source.data && applyPilgrimOps(source.data, opsByRecordId) };
 }
 
-export function usePilgrimList(params: ListPilgrimsParams): DataSource<Pilgrim[]> {
+export function usePilgrimList(
+  params: ListPilgrimsParams,
+  options?: QueryOptions,
+): DataSource<Pilgrim[]> {
   const opsByRecordId = useEffectiveOps();
-  const source = usePagedQuery(['pilgrims', params], (api, cursor) =>
-    api.listPilgrims({ ...params, cursor }),
+  const source = usePagedQuery(
+    ['pilgrims', params],
+    (api, cursor) => api.listPilgrims({ ...params, cursor }),
+    options,
   );
   const data = useMemo(
     () => source.data?.map((pilgrim) => applyPilgrimOps(pilgrim, opsByRecordId)),
@@ -40,11 +43,4 @@ export function usePilgrimEvents(pilgrimId: string): DataSource<PilgrimEvent[]> 
   return usePagedQuery(['pilgrimEvents', pilgrimId], (api, cursor) =>
     api.listPilgrimEvents(pilgrimId, { cursor }),
   );
-}
-
-/** Returns a function that queues `action` on a pilgrim; it resolves once the op is stored. */
-export function useEnqueuePilgrimOp(): (pilgrim: Pilgrim, action: OpAction) => Promise<PendingOp> {
-  const { queue } = useAppServices();
-  return (pilgrim, action) =>
-    queue.enqueuePendingOp({ ...action, recordId: pilgrim.id, recordLabel: pilgrim.fullName });
 }

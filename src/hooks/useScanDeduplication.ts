@@ -8,7 +8,7 @@ const REPEAT_TIMEOUT_MS = 3000;
  * `onScan` once per presentation of a card, and never while an earlier call is pending.
  */
 export function useScanDeduplication(
-  onScan: (text: string) => Promise<void>,
+  onScan: (text: string) => Promise<unknown>,
   isActive: boolean,
 ): (text: string) => void {
   // Refs, because the next event arrives before a state update renders.

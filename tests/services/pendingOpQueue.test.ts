@@ -1,5 +1,5 @@
 import { signInAsSupervisor } from '../../server/tests/support/factories';
-import { applyQueuedOps } from '../../src/services/reception/lookUpPilgrims';
+import { applyQueuedOps } from '../../src/services/reception/applyQueuedOps';
 import { NETWORKS, setUpBackend } from '../support/testPhone';
 
 const backend = setUpBackend();

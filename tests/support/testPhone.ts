@@ -83,7 +83,7 @@ function createTestPhone(apiUrl: string) {
       const { keyValueStorage, httpTransport } = phone.device;
       phone.services = createAppServices({
         ...phone.device,
-        httpTransport: stopWhenKilled(httpTransport),
+        httpTransport: (config) => (state.isKilled ? NETWORKS.offline() : httpTransport(config)),
         keyValueStorage: {
           ...keyValueStorage,
           setItem: stopWhenKilled((key, value) => keyValueStorage.setItem(key, value)),

@@ -1,78 +1,68 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  NATIONAL_ID_PATTERN,
-  normalizeIdentifier,
-  PASSPORT_NO_PATTERN,
-} from '../../../server/src/rules/identifiers';
-import type { Pilgrim } from '../../../src/api/generated/api';
 import { AppScreen } from '../../../src/components/domain/common/AppScreen';
-import { PilgrimListItem } from '../../../src/components/domain/pilgrims/PilgrimListItem';
-import { CardScanner } from '../../../src/components/domain/reception/CardScanner';
-import {
-  ManualLookupCard,
-  type DocumentType,
-} from '../../../src/components/domain/reception/ManualLookupCard';
-import { InlineAlert } from '../../../src/components/ui/InlineAlert';
-import { ModalSheet } from '../../../src/components/ui/ModalSheet';
-import { RowGroup } from '../../../src/components/ui/RowGroup';
-import { usePilgrimLookup } from '../../../src/hooks/usePilgrimLookup';
+import { ContinuousReceive } from '../../../src/components/domain/reception/ContinuousReceive';
+import { FlightChooser } from '../../../src/components/domain/reception/FlightChooser';
+import { SingleReceive } from '../../../src/components/domain/reception/SingleReceive';
+import { useCacheSummary } from '../../../src/components/domain/reception/useCacheSummary';
+import { IconButton } from '../../../src/components/ui/IconButton';
+import { SegmentedControl } from '../../../src/components/ui/SegmentedControl';
+import { findCachedFlight } from '../../../src/domain/pilgrimCache';
+import { usePilgrimCache } from '../../../src/hooks/usePilgrimCache';
+import { useFormatters } from '../../../src/i18n/useFormatters';
 
-const SCANNER_HEIGHT = 290;
-const DOCUMENT_PATTERNS = { nationalId: NATIONAL_ID_PATTERN, passportNo: PASSPORT_NO_PATTERN };
+const MODES = ['single', 'continuous'] as const;
 
 export default function ReceiveScreen(): ReactNode {
   const { t } = useTranslation();
-  const lookUp = usePilgrimLookup();
-  const [matches, setMatches] = useState<Pilgrim[]>([]);
-  const [missMessage, setMissMessage] = useState<string | null>(null);
-
-  function openPilgrim(pilgrim: Pilgrim): void {
-    setMatches([]);
-    router.navigate(`/pilgrims/${pilgrim.id}?origin=lookup`);
-  }
-
-  async function findPilgrim(text: string, documentType?: DocumentType): Promise<boolean> {
-    const { pilgrims, scope } = await lookUp(text);
-    const [firstMatch] = pilgrims;
-    const isMalformed =
-      documentType && !DOCUMENT_PATTERNS[documentType].test(normalizeIdentifier(text));
-    setMissMessage(
-      firstMatch
-        ? null
-        : t(isMalformed ? `pilgrims.format.${documentType}` : `reception.missHint.${scope}`),
-    );
-    if (pilgrims.length > 1) setMatches(pilgrims);
-    else if (firstMatch) openPilgrim(firstMatch);
-    return firstMatch !== undefined;
-  }
-
+  const { joinDetails } = useFormatters();
+  const cache = usePilgrimCache();
+  const cacheSummary = useCacheSummary();
+  const [mode, setMode] = useState<(typeof MODES)[number]>('single');
+  const [flightId, setFlightId] = useState<string | null>(null);
+  const flight = mode === 'continuous' ? findCachedFlight(cache, flightId) : undefined;
   return (
-    <AppScreen isTabScreen title={t('reception.title')}>
-      <CardScanner
-        hint={t('reception.pointAtCard')}
-        height={SCANNER_HEIGHT}
-        onScan={async (text) => void (await findPilgrim(text))}
+    <AppScreen
+      isTabScreen
+      title={t('reception.title')}
+      subtitle={
+        flight
+          ? joinDetails(
+              flight.flightCode,
+              t('flights.route', { origin: flight.originIata, destination: flight.arrivalIata }),
+            )
+          : cacheSummary
+      }
+      actions={
+        <>
+          {flight && (
+            <IconButton
+              icon="airplane-outline"
+              label={t('reception.changeFlight')}
+              onPress={() => setFlightId(null)}
+            />
+          )}
+          <IconButton
+            icon="search-outline"
+            label={t('reception.findByName')}
+            onPress={() => router.navigate('/pilgrims/search')}
+          />
+        </>
+      }
+    >
+      <SegmentedControl
+        options={MODES.map((value) => ({ value, label: t(`reception.mode.${value}`) }))}
+        value={mode}
+        onChange={setMode}
       />
-      {missMessage !== null && (
-        <InlineAlert
-          tone="danger"
-          title={t('reception.noPilgrimFound')}
-          message={missMessage}
-          action={{ label: t('reception.searchAgain'), onPress: () => setMissMessage(null) }}
-        />
-      )}
-      <ManualLookupCard onSubmit={findPilgrim} />
-      {matches.length > 0 && (
-        <ModalSheet title={t('reception.choosePilgrim')} onClose={() => setMatches([])}>
-          <RowGroup>
-            {matches.map((pilgrim) => (
-              <PilgrimListItem key={pilgrim.id} pilgrim={pilgrim} showsTrip onPress={openPilgrim} />
-            ))}
-          </RowGroup>
-        </ModalSheet>
-      )}
+      {mode === 'single' && <SingleReceive />}
+      {mode === 'continuous' &&
+        (flight ? (
+          <ContinuousReceive key={flight.id} flight={flight} />
+        ) : (
+          <FlightChooser onSelect={setFlightId} />
+        ))}
     </AppScreen>
   );
 }

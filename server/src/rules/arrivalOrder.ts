@@ -1,21 +1,33 @@
 import { DAY_MS, getDayRange } from './operationalDay.ts';
 
+type Instant = Date | string | number;
+
 interface PilgrimArrival {
-  flightArrivalAt: Date | string | null;
+  flightArrivalAt: Instant | null;
   arrivalDate: string | null;
 }
 
+/** Sorts by distance from `now`, earlier or later. */
+export function sortByNearestTime<TItem>(
+  items: readonly TItem[],
+  getTime: (item: TItem) => Instant,
+  now: Date,
+): TItem[] {
+  const getDistanceMs = (item: TItem): number =>
+    Math.abs(new Date(getTime(item)).getTime() - now.getTime());
+  return [...items].sort((first, second) => getDistanceMs(first) - getDistanceMs(second));
+}
+
 /** A pilgrim with no flight is taken to arrive at noon of `arrivalDate`. */
-function getArrivalMs({ flightArrivalAt, arrivalDate }: PilgrimArrival): number {
-  if (arrivalDate) return getDayRange(arrivalDate).start.getTime() + DAY_MS / 2;
-  return new Date(flightArrivalAt ?? 0).getTime();
+function getArrivalTime({ flightArrivalAt, arrivalDate }: PilgrimArrival): Instant {
+  return arrivalDate
+    ? getDayRange(arrivalDate).start.getTime() + DAY_MS / 2
+    : (flightArrivalAt ?? 0);
 }
 
 export function sortByNearestArrival<TPilgrim extends PilgrimArrival>(
   pilgrims: readonly TPilgrim[],
   now: Date,
 ): TPilgrim[] {
-  const getDistanceMs = (pilgrim: TPilgrim): number =>
-    Math.abs(getArrivalMs(pilgrim) - now.getTime());
-  return [...pilgrims].sort((first, second) => getDistanceMs(first) - getDistanceMs(second));
+  return sortByNearestTime(pilgrims, getArrivalTime, now);
 }

@@ -28,7 +28,10 @@ export function StatTile({ icon, label, value, onPress }: StatTileProps): ReactN
             {label}
           </AppText>
         </View>
-        <AppText variant="figure">{formatNumber(value)}</AppText>
+        <View style={layout.spreadRow}>
+          <AppText variant="figure">{formatNumber(value)}</AppText>
+          {onPress && <AppIcon name="chevron-forward" size={16} color="textMuted" />}
+        </View>
       </View>
     </SurfaceCard>
   );

@@ -12,18 +12,20 @@ import { FormTextField } from '../../../../src/components/domain/forms/FormTextF
 import { FieldFrame } from '../../../../src/components/ui/FieldFrame';
 import { FilterChip } from '../../../../src/components/ui/FilterChip';
 import { useAppForm } from '../../../../src/hooks/useAppForm';
+import { useAppServices } from '../../../../src/hooks/useAppServices';
 import { useFieldRules } from '../../../../src/hooks/useFieldRules';
-import { useEnqueuePilgrimOp, usePilgrim } from '../../../../src/hooks/usePilgrims';
+import { usePilgrim } from '../../../../src/hooks/usePilgrims';
+import { enqueueIssueReport } from '../../../../src/services/reception/enqueuePilgrimOps';
 import { layout } from '../../../../src/theme/layout';
 
 function IssueForm({ pilgrim }: { pilgrim: Pilgrim }): ReactNode {
   const { t } = useTranslation();
   const rules = useFieldRules();
-  const enqueuePilgrimOp = useEnqueuePilgrimOp();
+  const services = useAppServices();
   const form = useAppForm({
     schema: z.object({ category: rules.requireChoice<IssueCategory>(), note: rules.requiredText }),
     defaultValues: { category: null, note: '' },
-    onSubmit: (payload) => enqueuePilgrimOp(pilgrim, { kind: 'reportIssue', payload }),
+    onSubmit: (payload) => enqueueIssueReport(services, pilgrim, payload),
   });
   return (
     <FormScreen

@@ -6,7 +6,7 @@ import { mergeFlightCounts, sumDashboardTotals } from '../../rules/dashboardTota
 import { getDayRange } from '../../rules/operationalDay.ts';
 import { filterArrivalWithin, flightColumns } from '../flights/service.ts';
 import { countGuidesOnDuty } from '../guides/service.ts';
-import { countOpenIssues } from '../issues/service.ts';
+import { countOpenIssues } from '../issues/queries.ts';
 import { toHijriDate } from './hijriDate.ts';
 import type { Dashboard, DayInfo } from './schemas.ts';
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -51,6 +52,20 @@ export function DashboardSummary({ dashboard }: { dashboard: Dashboard }): React
             value={dashboard[field]}
           />
         ))}
+      </View>
+      <View style={layout.wrappingRow}>
+        <StatTile
+          icon="hourglass-outline"
+          label={t('flights.filter.received')}
+          value={dashboard.awaitingRoomCount}
+          onPress={() => router.navigate('/housing')}
+        />
+        <StatTile
+          icon="alert-circle-outline"
+          label={t('issues.openIssues')}
+          value={dashboard.openIssueCount}
+          onPress={() => router.navigate('/issues')}
+        />
       </View>
     </>
   );

@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Pilgrim } from '../../../api/generated/api';
+import { useAppServices } from '../../../hooks/useAppServices';
 import { useReactivatePilgrim } from '../../../hooks/useHousing';
-import { useEnqueuePilgrimOp } from '../../../hooks/usePilgrims';
 import { useRunAction } from '../../../hooks/useRunAction';
+import { useUndoReceive } from '../../../hooks/useUndoReceive';
+import { enqueueReceive } from '../../../services/reception/enqueuePilgrimOps';
 import { AppButton } from '../../ui/AppButton';
 import { AppText } from '../../ui/AppText';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -20,7 +22,8 @@ interface PilgrimActionsProps {
 export function PilgrimActions({ pilgrim, onReceive }: PilgrimActionsProps): ReactNode {
   const { t } = useTranslation();
   const runAction = useRunAction();
-  const enqueuePilgrimOp = useEnqueuePilgrimOp();
+  const services = useAppServices();
+  const undoReceive = useUndoReceive(pilgrim);
   const reactivatePilgrim = useReactivatePilgrim();
   const { id, status } = pilgrim;
   const houseAction = {
@@ -32,7 +35,7 @@ export function PilgrimActions({ pilgrim, onReceive }: PilgrimActionsProps): Rea
   function markReceived(): Promise<boolean> {
     onReceive();
     return runAction(
-      () => enqueuePilgrimOp(pilgrim, { kind: 'receivePilgrim', payload: {} }),
+      () => enqueueReceive(services, pilgrim),
       t('pilgrims.receivedToast', { name: pilgrim.fullName }),
     );
   }
@@ -52,6 +55,15 @@ export function PilgrimActions({ pilgrim, onReceive }: PilgrimActionsProps): Rea
         />
       )}
       <ButtonRow>
+        {undoReceive && (
+          <AppButton
+            variant="secondary"
+            isCompact
+            icon="arrow-undo-outline"
+            label={t('reception.undoReceive')}
+            onPress={undoReceive}
+          />
+        )}
         {status === 'expected' && (
           <AppButton {...houseAction} variant="secondary" isCompact isDisabled />
         )}

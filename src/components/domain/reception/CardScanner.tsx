@@ -1,7 +1,7 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCameraAccess } from '../../../hooks/useCameraAccess';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useScanDeduplication } from '../../../hooks/useScanDeduplication';
@@ -13,15 +13,17 @@ import { IconButton } from '../../ui/IconButton';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { CameraDeniedCard } from './CameraDeniedCard';
 
+const MIN_PREVIEW_HEIGHT = 190;
 const BARCODE_SETTINGS: BarcodeSettings = {
   barcodeTypes: ['qr', 'pdf417', 'aztec', 'datamatrix', 'code128', 'code39', 'ean13'],
 };
 
 interface CardScannerProps {
   hint: string;
-  height: number;
+  /** The share of the window's height that the preview takes. */
+  heightRatio: number;
   /** Called once per card held in view; no other card is reported until it resolves. */
-  onScan: (text: string) => Promise<void>;
+  onScan: (text: string) => Promise<unknown>;
 }
 
 interface ViewfinderProps extends Pick<CardScannerProps, 'hint'> {
@@ -63,9 +65,10 @@ function Viewfinder({ hint, onBarcode, onMountError }: ViewfinderProps): ReactNo
   );
 }
 
-export function CardScanner({ hint, height, onScan }: CardScannerProps): ReactNode {
+export function CardScanner({ hint, heightRatio, onScan }: CardScannerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const height = Math.max(useWindowDimensions().height * heightRatio, MIN_PREVIEW_HEIGHT);
   const isActive = useIsScreenActive();
   const { status, requestAccess } = useCameraAccess(isActive);
   const handleBarcode = useScanDeduplication(onScan, isActive);

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppScreen } from '../../../src/components/domain/common/AppScreen';
+import { DataList } from '../../../src/components/domain/common/DataList';
+import { PilgrimListItem } from '../../../src/components/domain/pilgrims/PilgrimListItem';
+import { openFoundPilgrim } from '../../../src/components/domain/reception/openFoundPilgrim';
+import { useCacheSummary } from '../../../src/components/domain/reception/useCacheSummary';
+import { SearchField } from '../../../src/components/ui/SearchField';
+import { usePilgrimSearch } from '../../../src/hooks/usePilgrimSearch';
+import { useSearchText } from '../../../src/hooks/useSearchText';
+
+export default function PilgrimSearchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { search, fieldProps } = useSearchText();
+  const results = usePilgrimSearch(search);
+  return (
+    <AppScreen isScrollable={false} title={t('reception.findByName')} subtitle={useCacheSummary()}>
+      <SearchField label={t('pilgrims.search')} autoFocus {...fieldProps} />
+      <DataList
+        source={results}
+        getItemKey={(pilgrim) => pilgrim.id}
+        renderItem={(pilgrim) => (
+          <PilgrimListItem pilgrim={pilgrim} showsTrip onPress={openFoundPilgrim} />
+        )}
+        isFiltered={search !== ''}
+        empty={{
+          icon: 'search-outline',
+          title: t('reception.searchPrompt'),
+          message: t('reception.searchHint'),
+        }}
+      />
+    </AppScreen>
+  );
+}
