@@ -1,6 +1,7 @@
 import cors from 'cors';
 import { runCommand } from '../src/cli/runCommand.ts';
 import { applyMigrations } from '../src/db/migrate.ts';
+import { scheduledJobs } from '../src/jobs/scheduledJobs.ts';
 import { createLogger } from '../src/logger.ts';
 import { createRuntime, runInContext } from '../src/runtime.ts';
 import { startServer, stopOnSignal } from '../src/server.ts';
@@ -21,6 +22,7 @@ await runCommand(async () => {
     host: process.env.HOST ?? '0.0.0.0',
     port: Number(process.env.PORT ?? DEFAULT_PORT),
     entryMiddleware: cors({ maxAge: 600 }),
+    scheduledJobs,
   });
   stopOnSignal(server);
   console.log(`Wufud dev server: http://localhost:${server.port}\nTest logins:`);

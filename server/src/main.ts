@@ -2,6 +2,7 @@ import { runCommand } from './cli/runCommand.ts';
 import { readDatabaseUrl, readServerConfig } from './config.ts';
 import { applyMigrations } from './db/migrate.ts';
 import { requireHttps } from './http/middleware.ts';
+import { scheduledJobs } from './jobs/scheduledJobs.ts';
 import { createLogger } from './logger.ts';
 import { createRuntime } from './runtime.ts';
 import { startServer, stopOnSignal } from './server.ts';
@@ -10,7 +11,11 @@ await runCommand(async () => {
   const config = readServerConfig(process.env);
   const runtime = createRuntime(readDatabaseUrl(process.env), createLogger(config.logLevel));
   await applyMigrations(runtime.pool);
-  const server = await startServer(runtime, { ...config, entryMiddleware: requireHttps });
+  const server = await startServer(runtime, {
+    ...config,
+    entryMiddleware: requireHttps,
+    scheduledJobs,
+  });
   stopOnSignal(server);
   runtime.logger.info({ host: config.host, port: server.port }, 'Server is listening');
 });

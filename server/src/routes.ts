@@ -7,12 +7,14 @@ import { healthRoutes } from './modules/health/routes.ts';
 import { hotelRoutes } from './modules/hotels/routes.ts';
 import { importRoutes } from './modules/import/routes.ts';
 import { issueRoutes } from './modules/issues/routes.ts';
+import { meetingRoutes } from './modules/meetings/routes.ts';
 import { pilgrimRoutes } from './modules/pilgrims/routes.ts';
 import { receptionRoutes } from './modules/reception/routes.ts';
 import { roomRoutes } from './modules/rooms/routes.ts';
 import { staffRoutes } from './modules/staff/routes.ts';
 import { stayRoutes } from './modules/stays/routes.ts';
 import { syncRoutes } from './modules/sync/routes.ts';
+import { taskRoutes } from './modules/tasks/routes.ts';
 import { teamRoutes } from './modules/teams/routes.ts';
 
 export const routes: Route[] = [
@@ -24,11 +26,13 @@ export const routes: Route[] = [
   ...hotelRoutes,
   ...importRoutes,
   ...issueRoutes,
+  ...meetingRoutes,
   ...pilgrimRoutes,
   ...receptionRoutes,
   ...roomRoutes,
   ...staffRoutes,
   ...stayRoutes,
   ...syncRoutes,
+  ...taskRoutes,
   ...teamRoutes,
 ];

@@ -3,6 +3,7 @@ import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { createApp, type AppOptions } from './app.ts';
+import { startScheduler, type ScheduledJob } from './jobs/scheduler.ts';
 import type { Runtime } from './runtime.ts';
 
 /** Longer than the app's 30 s polling interval, so that a phone reuses its TLS connection. */
@@ -12,11 +13,12 @@ export interface ServerOptions extends AppOptions {
   host: string;
   port: number;
   tls?: { cert: Buffer; key: Buffer };
+  scheduledJobs?: ScheduledJob[];
 }
 
 export interface RunningServer {
   port: number;
-  /** Finishes the requests in flight, then closes the database connections. */
+  /** Finishes the jobs and requests in flight, then closes the database connections. */
   stop: () => Promise<void>;
 }
 
@@ -28,10 +30,12 @@ export async function startServer(
   const httpServer = options.tls ? https.createServer(options.tls, app) : http.createServer(app);
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(httpServer.listen(options.port, options.host), 'listening');
+  const scheduler = options.scheduledJobs && (await startScheduler(runtime, options.scheduledJobs));
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
+      await scheduler?.stop();
       await once(httpServer.close(), 'close');
       await runtime.pool.end();
     },

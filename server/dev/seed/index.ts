@@ -5,8 +5,10 @@ import type { ServiceContext } from '../../src/runtime.ts';
 import { truncateAllTables } from '../databaseAdmin.ts';
 import { seedFlights } from './flights.ts';
 import { seedHousing } from './housing.ts';
+import { seedMeetings } from './meetings.ts';
 import { seedPilgrims } from './pilgrims.ts';
 import { seedStaff } from './staff.ts';
+import { seedTasks } from './tasks.ts';
 
 /** Fills empty tables with a working day that is in progress at `context.now`. */
 export async function seedWorkingDay(context: ServiceContext): Promise<void> {
@@ -14,6 +16,8 @@ export async function seedWorkingDay(context: ServiceContext): Promise<void> {
   const seededFlights = await seedFlights(context);
   const seededPilgrims = await seedPilgrims(context, seededFlights, seededStaff);
   await seedHousing(context, seededFlights, seededPilgrims);
+  await seedTasks(context, seededStaff);
+  await seedMeetings(context, seededStaff);
 }
 
 /** Keeps data that was seeded today, replaces an earlier day's, and refuses any other data. */

@@ -21,26 +21,28 @@ function toAudienceColumns(
 }
 
 /**
- * Writes a generated notification in the transaction of its cause, one row per listed staff
- * member, and delivers it after the commit. The context's actor, if any, is never a recipient.
+ * Writes generated notifications in the transaction of their cause, one row per listed staff
+ * member, and delivers them after the commit. The context's actor, if any, is never a recipient.
  */
 export async function createNotifications<TKey extends MessageKey>(
   context: ServiceContext & { actor?: { id: string } },
-  { messageKey, messageParams, audience, target }: GeneratedNotification<TKey>,
+  ...generatedNotifications: GeneratedNotification<TKey>[]
 ): Promise<void> {
   const senderId = context.actor?.id ?? null;
-  const rows = toAudienceColumns(audience)
-    .filter(({ audienceStaffId }) => audienceStaffId !== senderId)
-    .map((audienceColumns) => ({
-      ...audienceColumns,
-      ...renderMessage(messageKey, messageParams),
-      messageKey,
-      messageParams,
-      targetType: target?.type,
-      targetId: target?.id,
-      senderId,
-      createdAt: context.now,
-    }));
+  const rows = generatedNotifications.flatMap(({ messageKey, messageParams, audience, target }) =>
+    toAudienceColumns(audience)
+      .filter(({ audienceStaffId }) => audienceStaffId !== senderId)
+      .map((audienceColumns) => ({
+        ...audienceColumns,
+        ...renderMessage(messageKey, messageParams),
+        messageKey,
+        messageParams,
+        targetType: target?.type,
+        targetId: target?.id,
+        senderId,
+        createdAt: context.now,
+      })),
+  );
   if (rows.length === 0) return;
   const insertedRows = await context.db
     .insert(notifications)

@@ -1,0 +1,8 @@
+import { markOverdueTasks } from '../modules/tasks/overdue.ts';
+import type { ScheduledJob } from './scheduler.ts';
+
+const EVERY_MINUTE = '* * * * *';
+
+export const scheduledJobs: ScheduledJob[] = [
+  { name: 'mark-overdue-tasks', cron: EVERY_MINUTE, run: markOverdueTasks },
+];
