@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ISSUE_CATEGORIES } from '../../server/src/rules/enums';
+import { ISSUE_CATEGORIES, TASK_STATUSES } from '../../server/src/rules/enums';
 import { groupItems } from './collections';
 
 /** What the user did. `recordId` of the op names the record that it applies to. */
@@ -13,6 +13,10 @@ const opActionSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('reportIssue'),
     payload: z.object({ category: z.enum(ISSUE_CATEGORIES), note: z.string() }),
+  }),
+  z.object({
+    kind: z.literal('changeTaskStatus'),
+    payload: z.object({ status: z.enum(TASK_STATUSES) }),
   }),
 ]);
 export type OpAction = z.output<typeof opActionSchema>;

@@ -1,11 +1,13 @@
 import { useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { MAX_PAGE_SIZE } from '../../server/src/rules/limits';
 import type { Api } from '../api/client';
 import { hasErrorCode } from '../api/errors';
+import { requestAllPages, type Page } from '../api/pagination';
 import { REFRESH_INTERVAL_MS } from '../services/offline/syncTriggers';
 import { useAppServices } from './useAppServices';
 import { useIsScreenActive } from './useIsScreenActive';
+
+export { requestAllPages } from '../api/pagination';
 
 /** What a screen shows, whether it comes from the server or from an offline cache. */
 export interface DataSource<TData> {
@@ -18,11 +20,6 @@ export interface DataSource<TData> {
   refetch: () => Promise<unknown>;
   /** Defined while a paged list has more pages. */
   loadMore?: () => void;
-}
-
-interface Page<TItem> {
-  items: TItem[];
-  nextCursor: string | null;
 }
 
 type PageRequest<TItem> = (api: Api, cursor: string | undefined) => Promise<{ data: Page<TItem> }>;
@@ -82,18 +79,4 @@ export function usePagedQuery<TItem>(
       ? () => void query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })
       : undefined,
   };
-}
-
-/** Requests every page, for a list that the phone sorts or filters as a whole. */
-export async function requestAllPages<TItem>(
-  requestPage: (page: { cursor?: string; limit: number }) => Promise<{ data: Page<TItem> }>,
-): Promise<{ data: TItem[] }> {
-  const items: TItem[] = [];
-  let cursor: string | undefined;
-  do {
-    const { data: page } = await requestPage({ cursor, limit: MAX_PAGE_SIZE });
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return { data: items };
 }

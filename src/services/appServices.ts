@@ -9,6 +9,7 @@ import { createPilgrimCacheSync } from './offline/pilgrimCacheSync';
 import { createServerClock } from './offline/serverClock';
 import { createSyncService, type SyncService } from './offline/syncService';
 import { startSyncTriggers } from './offline/syncTriggers';
+import { createTaskCacheSync } from './offline/taskCacheSync';
 import type { ServiceDependencies } from './serviceDependencies';
 import { startAutoLock } from './session/autoLock';
 import { createPreferencesService, type PreferencesService } from './session/preferencesService';
@@ -48,6 +49,7 @@ export function createAppServices(device: DeviceServices): AppServices {
   const session = createSessionService(dependencies, clearSessionData);
   const sync = createSyncService(dependencies, queue, [
     createPilgrimCacheSync(dependencies, session.updateStaff),
+    createTaskCacheSync(dependencies),
   ]);
 
   function clearSessionData(): Promise<void> {

@@ -4,6 +4,7 @@ import { createPendingOpStore, type PendingOpStore } from './pendingOpStore';
 import { createPilgrimCacheStore, type PilgrimCacheStore } from './pilgrimCacheStore';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
+import { createTaskCacheStore, type TaskCacheStore } from './taskCacheStore';
 
 export interface AppStores {
   connection: ConnectionStore;
@@ -11,6 +12,7 @@ export interface AppStores {
   pilgrimCache: PilgrimCacheStore;
   preferences: PreferencesStore;
   session: SessionStore;
+  taskCache: TaskCacheStore;
 }
 
 export function createAppStores(deviceLanguage: Language): AppStores {
@@ -20,5 +22,6 @@ export function createAppStores(deviceLanguage: Language): AppStores {
     pilgrimCache: createPilgrimCacheStore(),
     preferences: createPreferencesStore(deviceLanguage),
     session: createSessionStore(),
+    taskCache: createTaskCacheStore(),
   };
 }

@@ -1,7 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import { ApiRequestError } from '../../src/api/errors';
 import type { CacheDelta, ErrorCode, Flight, Pilgrim, Staff } from '../../src/api/generated/api';
-import { TEST_DATE } from './builders';
+import { buildPage, TEST_DATE } from './builders';
 
 /** Keyed by `METHOD /path`. A value is the response body, an error, or a function of the request that returns one. */
 export type CannedResponses = Record<string, unknown>;
@@ -56,6 +56,7 @@ export function buildSessionResponses(
   return {
     'POST /auth/login': { token: 'test-token', staff, role: staff.role },
     'GET /sync/delta': buildDelta,
+    'GET /tasks': buildPage([]),
     ...Object.fromEntries(
       partitions.map(({ id, items }) => [`GET /sync/partitions/${id}`, { items }]),
     ),

@@ -2,9 +2,12 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar, type TabDefinition } from '../../../src/components/domain/app/TabBar';
+import { countDelayedTasks } from '../../../src/domain/tasks';
+import { useCachedTasks } from '../../../src/hooks/useTasks';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
+  const delayedCount = countDelayedTasks(useCachedTasks().data ?? []);
   const tabs: TabDefinition[] = [
     { routeName: 'index', label: t('dashboard.title'), icon: 'grid-outline', selectedIcon: 'grid' },
     {
@@ -12,6 +15,19 @@ export default function TabsLayout(): ReactNode {
       label: t('reception.title'),
       icon: 'scan-outline',
       selectedIcon: 'scan',
+    },
+    {
+      routeName: 'tasks',
+      label: t('tasks.title'),
+      icon: 'checkbox-outline',
+      selectedIcon: 'checkbox',
+      badgeCount: delayedCount,
+    },
+    {
+      routeName: 'meetings',
+      label: t('meetings.title'),
+      icon: 'calendar-outline',
+      selectedIcon: 'calendar',
     },
     {
       routeName: 'more',

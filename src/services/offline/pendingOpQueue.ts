@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { QUERY_SCOPES } from '../../api/queryScopes';
 import { isWaitingOp, type OpAction, type PendingOp } from '../../domain/pendingOps';
 import {
   deletePendingOp,
@@ -51,6 +52,12 @@ export function createPendingOpQueue(dependencies: ServiceDependencies): Pending
     });
   }
 
+  function refetchAffectedQueries(op: PendingOp): void {
+    // A status change also moves its task within lists and between counts.
+    const keyPart = op.kind === 'changeTaskStatus' ? QUERY_SCOPES.tasks : op.recordId;
+    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(keyPart) });
+  }
+
   async function sendWaitingOps(): Promise<void> {
     const blockedRecordIds = new Set<string>();
     for (const op of listWaitingOps()) {
@@ -59,9 +66,7 @@ export function createPendingOpQueue(dependencies: ServiceDependencies): Pending
       const attemptedOp = await sendPendingOp(dependencies, op);
       await saveAttempt(attemptedOp);
       if (!isWaitingOp(attemptedOp)) {
-        void queryClient.invalidateQueries({
-          predicate: ({ queryKey }) => queryKey.includes(op.recordId),
-        });
+        refetchAffectedQueries(op);
       } else if (attemptedOp.serverErrorCount >= MAX_BLOCKING_SERVER_ERRORS) {
         blockedRecordIds.add(op.recordId);
       } else {

@@ -17,6 +17,8 @@ function requestOp(api: Api, op: PendingOp): Promise<AxiosResponse<{ id: string 
       return api.undoReceive(op.recordId, { ...op.payload, undoneAt: op.createdAt }, options);
     case 'reportIssue':
       return api.reportIssue(op.recordId, { ...op.payload, reportedAt: op.createdAt }, options);
+    case 'changeTaskStatus':
+      return api.changeTaskStatus(op.recordId, op.payload, options);
   }
 }
 

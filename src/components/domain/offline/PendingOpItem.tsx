@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRejectedOp, isWaitingOp, type PendingOp } from '../../../domain/pendingOps';
-import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { useRelativeDates } from '../../../hooks/useRelativeDates';
 import { joinLines, useFormatters } from '../../../i18n/useFormatters';
 import { AppButton, type ButtonAction } from '../../ui/AppButton';
 import { ListItem } from '../../ui/ListItem';
 import { useDescribeOp } from './useDescribeOp';
+import { useDescribeRejection } from './useDescribeRejection';
 
 interface PendingOpItemProps {
   op: PendingOp;
@@ -18,11 +18,11 @@ export function PendingOpItem({ op, showsOwner, action }: PendingOpItemProps): R
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { formatRecentTime } = useRelativeDates();
-  const { describeErrorCode } = useErrorMessages();
+  const describeRejection = useDescribeRejection();
   const describeOp = useDescribeOp();
   const lines = [
     op.kind === 'reportIssue' && op.payload.note,
-    isRejectedOp(op) && describeErrorCode(op.outcome.code, op.outcome.details),
+    isRejectedOp(op) && describeRejection(op),
     joinDetails(
       showsOwner && op.staffName,
       formatRecentTime(op.createdAt),

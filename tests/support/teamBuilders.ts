@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import type { MeetingDetail, TaskDetail, TaskSummary } from '../../src/api/generated/api';
+import { TEST_NOW } from './builders';
+
+/** By default a pending task that is due at 15:00 on the day of `TEST_NOW`. */
+export function buildTask(fields: Partial<TaskDetail> = {}): TaskDetail {
+  return {
+    id: randomUUID(),
+    title: 'Confirm buses',
+    kind: 'program',
+    description: '',
+    assigneeId: randomUUID(),
+    assigneeName: 'Omar Saleh',
+    creatorId: randomUUID(),
+    creatorName: 'Khalid Mansour',
+    dueAt: '2027-04-21T12:00:00.000Z',
+    priority: 'normal',
+    status: 'pending',
+    isOverdue: fields.status === 'delayed',
+    createdAt: TEST_NOW,
+    updatedAt: TEST_NOW,
+    events: [],
+    ...fields,
+  };
+}
+
+/** By default the summary of no tasks. */
+export function buildTaskSummary(fields: Partial<TaskSummary> = {}): TaskSummary {
+  return {
+    totalCount: 0,
+    completionPercent: null,
+    countByStatus: { pending: 0, inProgress: 0, delayed: 0, suspended: 0, done: 0 },
+    countByKind: { program: 0, companyEvaluation: 0, internal: 0, hajjAffairsOffice: 0 },
+    ...fields,
+  };
+}
+
+export function buildMeeting(fields: Partial<MeetingDetail> = {}): MeetingDetail {
+  const participant = { id: randomUUID(), name: 'Omar Saleh' };
+  return {
+    id: randomUUID(),
+    title: 'Shift hand-over',
+    startAt: '2027-04-21T15:00:00.000Z',
+    endAt: '2027-04-21T15:20:00.000Z',
+    place: 'Gate 4',
+    status: 'scheduled',
+    needsUpdate: false,
+    organizerId: randomUUID(),
+    organizerName: 'Khalid Mansour',
+    participantCount: 1,
+    participantIds: [participant.id],
+    participants: [participant],
+    ...fields,
+  };
+}
