@@ -12,6 +12,6 @@ export function hasArabicScript(text: string): boolean {
  * would show as `A-101`. For display only.
  */
 export function isolateValue(value: string, isRtlSentence: boolean): string {
-  if (hasArabicScript(value)) return FIRST_STRONG_ISOLATE + value + POP_ISOLATE;
-  return isRtlSentence ? LEFT_TO_RIGHT_ISOLATE + value + POP_ISOLATE : value;
+  if (hasArabicScript(value) === isRtlSentence) return value;
+  return (isRtlSentence ? LEFT_TO_RIGHT_ISOLATE : FIRST_STRONG_ISOLATE) + value + POP_ISOLATE;
 }

@@ -30,7 +30,7 @@ export function useFormatters(): Formatters {
       formatDate: (value, style) => formatDate(value, style, language),
       joinDetails(...parts) {
         const text = parts.flatMap((part) => (part ? isolateValue(part, isRtl) : [])).join(' · ');
-        // Android takes a paragraph's direction from its first strong character outside isolates.
+        // A paragraph takes its direction from its first strong character outside isolates.
         return isRtl && text ? RIGHT_TO_LEFT_MARK + text : text;
       },
     };

@@ -10,8 +10,7 @@ interface AppTextProps extends TextProps {
   align?: 'start' | 'center' | 'end';
 }
 
-const FIGURE_VARIANTS: TextVariant[] = ['headlineFigure', 'figure', 'code'];
-
+/** Alignment follows the app's language; reading order follows the text's own first letter. */
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -20,13 +19,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors, direction } = useTheme();
-  const writingDirection = FIGURE_VARIANTS.includes(variant) ? 'ltr' : direction;
+
   return (
     <Text
       {...textProps}
       style={[
         getFontStyle(variant, direction === 'rtl'),
-        { color: colors[color], textAlign: align, writingDirection },
+        { color: colors[color], textAlign: align },
         style,
       ]}
     />

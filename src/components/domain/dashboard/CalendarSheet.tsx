@@ -34,6 +34,15 @@ export function CalendarSheet({ date, today, onSelect, onClose }: CalendarSheetP
   const { language } = useFormatters();
   const regularFont = getFontStyle('body', direction === 'rtl').fontFamily;
   const boldFont = getFontStyle('bodyBold', direction === 'rtl').fontFamily;
+  // The default day header is 32 wide, which cuts off Arabic and Urdu names.
+  const dayHeader = {
+    flex: 1,
+    textAlign: 'center',
+    fontFamily: regularFont,
+    fontSize: 12,
+    color: colors.textMuted,
+  };
+  const headerStyles = { 'stylesheet.calendar.header': { dayHeader } };
   setCalendarLanguage(language);
 
   function selectDate(selectedDate: string): void {
@@ -66,16 +75,16 @@ export function CalendarSheet({ date, today, onSelect, onClose }: CalendarSheetP
             dayTextColor: colors.text,
             todayTextColor: colors.text,
             monthTextColor: colors.text,
-            textSectionTitleColor: colors.textMuted,
+
             textDisabledColor: colors.inputBorder,
             selectedDayBackgroundColor: colors.primary,
             selectedDayTextColor: colors.onPrimary,
             dotColor: colors.primary,
             selectedDotColor: colors.onPrimary,
             textDayFontFamily: regularFont,
-            textDayHeaderFontFamily: regularFont,
-            textDayHeaderFontSize: 12,
+
             textMonthFontFamily: boldFont,
+            ...headerStyles,
           }}
         />
       </SurfaceCard>
