@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ApiRequestError, ConnectionError } from '../api/errors';
 import { ErrorCode } from '../api/generated/api';
+import { CsvQuoteError } from '../services/import/parseCsvFile';
 import { useRelativeDates } from './useRelativeDates';
 
 const MEGABYTE = 1024 * 1024;
@@ -14,6 +15,8 @@ const REFERENCING_TABLES = [
   'notifications',
 ] as const;
 
+const OCCUPANCY_VIOLATIONS = ['ROOM_FULL', 'GENDER_MISMATCH', 'GROUP_MISMATCH'] as const;
+
 interface ErrorMessages {
   describeError: (error: unknown) => string;
   describeErrorCode: (code: string, details: Record<string, unknown>) => string;
@@ -25,7 +28,7 @@ export function useErrorMessages(): ErrorMessages {
   const { formatRecentTime } = useRelativeDates();
 
   function describeErrorCode(code: string, details: Record<string, unknown>): string {
-    const { receivedAt, receivedByName, referencedBy, maxBytes } = details;
+    const { receivedAt, receivedByName, referencedBy, maxBytes, roomNumber } = details;
     if (code === 'ALREADY_RECEIVED' && typeof receivedAt === 'string') {
       return t('pilgrims.alreadyReceived', {
         time: formatRecentTime(receivedAt),
@@ -37,6 +40,10 @@ export function useErrorMessages(): ErrorMessages {
         `errors.referencedBy.${REFERENCING_TABLES.find((table) => table === referencedBy) ?? 'history'}`,
       );
     }
+    const violation = OCCUPANCY_VIOLATIONS.find((candidate) => candidate === details.violation);
+    if (code === 'OCCUPANCY_CONFLICT' && violation) {
+      return t(`errors.occupancy.${violation}`, { roomNumber });
+    }
     if (code === 'PAYLOAD_TOO_LARGE' && typeof maxBytes === 'number') {
       return t('errors.sizeLimit', { megabytes: Number((maxBytes / MEGABYTE).toFixed(1)) });
     }
@@ -46,6 +53,7 @@ export function useErrorMessages(): ErrorMessages {
 
   function describeError(error: unknown): string {
     if (error instanceof ApiRequestError) return describeErrorCode(error.code, error.details);
+    if (error instanceof CsvQuoteError) return t('errors.csvQuote', { rowNumber: error.rowNumber });
     return t(
       error instanceof ConnectionError ? `errors.connection.${error.reason}` : 'errors.unexpected',
     );

@@ -6,6 +6,7 @@ import {
   MAX_TEXT_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '../../server/src/rules/limits';
+import { normalizeText } from '../../server/src/rules/text';
 
 interface FieldRules {
   /** A name or title. */
@@ -16,6 +17,13 @@ interface FieldRules {
   newPassword: z.ZodString;
   /** For a picker field, whose value is null until the user has chosen. */
   requireChoice: <TValue>() => z.ZodType<TValue, TValue | null>;
+  requireInteger: (min: number, max: number) => z.ZodType<number, string>;
+  /** Turns blank text into null, and checks other text against `rule`. */
+  allowEmpty: <TOutput>(rule: z.ZodType<TOutput, string>) => z.ZodType<TOutput | null, string>;
+  /** For a `DateTimeField`; gives an ISO 8601 timestamp. */
+  optionalTimestamp: z.ZodType<string | null, Date | null>;
+  /** For a `RecordField`; gives the chosen record's id. */
+  optionalRecordId: z.ZodType<string | null, { value: string; label: string } | null>;
 }
 
 /** Form validation with translated messages, on the limits that the server enforces. */
@@ -39,5 +47,27 @@ export function useFieldRules(): FieldRules {
       .max(MAX_PASSWORD_LENGTH, passwordMessage),
     requireChoice: <TValue>(): z.ZodType<TValue, TValue | null> =>
       z.custom<TValue>((value) => value !== null, t('errors.field.choiceRequired')),
+    requireInteger: (min, max) =>
+      z
+        .string()
+        .overwrite(normalizeText)
+        .refine(
+          (text) => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max,
+          t('errors.field.integerRange', { min, max }),
+        )
+        .transform(Number),
+    allowEmpty: (rule) =>
+      z
+        .string()
+        .transform((text) => normalizeText(text) || null)
+        .pipe(rule.nullable()),
+    optionalTimestamp: z
+      .date()
+      .transform((date) => date.toISOString())
+      .nullable(),
+    optionalRecordId: z
+      .object({ value: z.string(), label: z.string() })
+      .transform((option) => option.value)
+      .nullable(),
   };
 }

@@ -12,6 +12,7 @@ import { InlineAlert } from '../../ui/InlineAlert';
 import { useShowToast } from '../../ui/Toast';
 import { AppScreen, type AppScreenProps } from '../common/AppScreen';
 import { navigateBack } from '../common/navigation';
+import { DeleteRecordButton, type RecordDeletion } from './DeleteRecordButton';
 
 interface FormScreenProps<TValues extends FieldValues, TOutput> extends Omit<
   AppScreenProps,
@@ -22,6 +23,8 @@ interface FormScreenProps<TValues extends FieldValues, TOutput> extends Omit<
   successMessage?: string;
   /** Navigates away after a save; back by default. */
   onSaved?: () => void;
+  /** Adds a Delete button after the fields. */
+  deletion?: RecordDeletion;
 }
 
 /** A form with its pinned submit button, a toast after saving, and a question before discarding edits. */
@@ -30,6 +33,7 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
   submitLabel,
   successMessage,
   onSaved = navigateBack,
+  deletion,
   children,
   ...screenProps
 }: FormScreenProps<TValues, TOutput>): ReactNode {
@@ -43,12 +47,15 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
     setBlockedNavigation,
   );
 
-  async function submitAndLeave(): Promise<void> {
-    if (!(await form.submit())) return;
-    showToast(successMessage ?? t('common.saved'));
+  function leaveScreen(toastMessage: string, navigate: () => void): void {
+    showToast(toastMessage);
     setIsLeaving(true);
     allowRemoval();
-    onSaved();
+    navigate();
+  }
+
+  async function submitAndLeave(): Promise<void> {
+    if (await form.submit()) leaveScreen(successMessage ?? t('common.saved'), onSaved);
   }
 
   function discardEdits(): void {
@@ -66,7 +73,15 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
         </>
       }
     >
-      <View style={styles.fields}>{children}</View>
+      <View style={styles.fields}>
+        {children}
+        {deletion && (
+          <DeleteRecordButton
+            {...deletion}
+            onDeleted={() => leaveScreen(t('common.deleted'), deletion.onDeleted)}
+          />
+        )}
+      </View>
       {blockedNavigation && (
         <ConfirmDialog
           title={t('common.discardTitle')}
