@@ -1,4 +1,5 @@
 import { createTestFlight, createTestRoom } from '../server/tests/support/factories';
+import { chooseImportFile, pickOption } from './support/adminSteps';
 import { expect, test } from './support/fixtures';
 import { chooseRoom } from './support/housingSteps';
 
@@ -14,11 +15,8 @@ test('an imported pilgrim is scanned, received and housed, and the Dashboard cou
   await phone.pressButton('Admin');
   await phone.pressText('Pilgrims');
   await phone.pressButton('Import pilgrims');
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Choose a file');
-  await (await fileChooser).setFiles('dev/manifests/template-450.csv');
-  await phone.pressButton(/^Flight/);
-  await phone.chooseOption(/XY414/);
+  await chooseImportFile(phone, 'template-450.csv');
+  await pickOption(phone, 'Flight', /XY414/);
   await phone.pressButton('Save 450 pilgrims');
   await expect(phone.getByRole('heading', 'Pilgrims')).toBeVisible();
 
