@@ -68,13 +68,9 @@ export function usePilgrimForm(
   const savePilgrim = useSavePilgrim(pilgrim?.id);
   const currentYear = Number(useWorkingDate().slice(0, 4));
   const identifierRule = z.string().overwrite(normalizeIdentifier);
-  const schema = z
+  // A schema of its own, because an object's refinement is skipped while another field has an error.
+  const documentsSchema = z
     .object({
-      fullName: rules.requiredName,
-      gender: rules.requireChoice<Gender>(),
-      nationality: rules.requireChoice<string>(),
-      birthYear: rules.allowEmpty(rules.requireInteger(MIN_YEAR, currentYear)),
-      needsWheelchair: z.boolean(),
       passportNo: rules.allowEmpty(
         identifierRule.regex(PASSPORT_NO_PATTERN, t('pilgrims.format.passportNo')),
       ),
@@ -87,18 +83,25 @@ export function usePilgrimForm(
           t('errors.field.tooLong', { max: MAX_CARD_CODE_LENGTH }),
         ),
       ),
+    })
+    .refine(({ passportNo, nationalId, cardCode }) => passportNo ?? nationalId ?? cardCode, {
+      path: ['passportNo'],
+      message: t('admin.pilgrims.identifierRequired'),
+    });
+  const schema = z
+    .object({
+      fullName: rules.requiredName,
+      gender: rules.requireChoice<Gender>(),
+      nationality: rules.requireChoice<string>(),
+      birthYear: rules.allowEmpty(rules.requireInteger(MIN_YEAR, currentYear)),
+      needsWheelchair: z.boolean(),
       flight: rules.optionalRecordId,
       arrivalDate: z.date().transform(getOperationalDate).nullable(),
       groupName: rules.optionalName,
       familyCode: rules.optionalName,
       guide: rules.optionalRecordId,
     })
-    .refine(({ passportNo, nationalId, cardCode }) => passportNo ?? nationalId ?? cardCode, {
-      path: ['passportNo'],
-      message: t('admin.pilgrims.identifierRequired'),
-      // By default an object's refinement is skipped while any of its fields has an error.
-      when: () => true,
-    })
+    .and(documentsSchema)
     .transform(({ flight, guide, ...fields }): PilgrimInput => ({
       ...fields,
       flightId: flight,
