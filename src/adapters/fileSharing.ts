@@ -7,6 +7,8 @@ const SHARED_FILE_RETENTION_MS = 5 * 60_000;
 const SHARED_DIRECTORY_NAME = 'Shared';
 const PRINT_DIRECTORY_NAME = 'Print';
 const A4_SIZE_POINTS = { width: 595, height: 842 };
+/** Android takes its margins from the document's `@page` rule instead. */
+const IOS_MARGINS_POINTS = { top: 40, right: 34, bottom: 40, left: 34 };
 
 /** `fileName` has no extension and no path separator. */
 export interface FileSharing {
@@ -48,7 +50,11 @@ export const deviceFileSharing: FileSharing = {
       `${fileName}.pdf`,
       { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
       async (file) => {
-        const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+        const { uri } = await printToFileAsync({
+          html,
+          ...A4_SIZE_POINTS,
+          margins: IOS_MARGINS_POINTS,
+        });
         await new File(uri).move(file);
       },
     ),

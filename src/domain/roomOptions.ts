@@ -1,21 +1,30 @@
 import {
-  findRoomRefusal,
   isSameGroup,
+  type EligibilityRule,
   type OccupantAttributes,
-  type RoomRefusalCode,
+  type PlanRefusalCode,
 } from '../../server/src/rules/roomEligibility';
-import type { Room } from '../api/generated/api';
+import type { Occupant, Room } from '../api/generated/api';
+
+/** A room whose occupants may include pilgrims of a plan, who have no stay in it yet. */
+export type OccupiedRoom = Omit<Room, 'occupants' | 'freeBedCount'> & {
+  occupants: Omit<Occupant, 'stayId'>[];
+};
 
 export interface RoomOption {
-  room: Room;
-  refusal: RoomRefusalCode | 'SAME_ROOM' | null;
+  room: OccupiedRoom;
+  refusal: PlanRefusalCode | 'SAME_ROOM' | null;
   hasGroupMember: boolean;
 }
 
-type RoomCandidate = OccupantAttributes & { id: string; needsWheelchair: boolean };
+export type RoomCandidate = OccupantAttributes & { id: string; needsWheelchair: boolean };
 
 /** Sorts eligible rooms first; among them those that suit a wheelchair need, then the group's. */
-export function buildRoomOptions(rooms: readonly Room[], pilgrim: RoomCandidate): RoomOption[] {
+export function buildRoomOptions(
+  rooms: readonly OccupiedRoom[],
+  pilgrim: RoomCandidate,
+  findRefusal: EligibilityRule,
+): RoomOption[] {
   function scoreOption({ room, refusal, hasGroupMember }: RoomOption): number {
     if (refusal) return -1;
     return (pilgrim.needsWheelchair && room.isAccessible ? 2 : 0) + (hasGroupMember ? 1 : 0);
@@ -25,7 +34,7 @@ export function buildRoomOptions(rooms: readonly Room[], pilgrim: RoomCandidate)
       const isCurrentRoom = room.occupants.some((occupant) => occupant.pilgrimId === pilgrim.id);
       return {
         room,
-        refusal: isCurrentRoom ? 'SAME_ROOM' : findRoomRefusal(room, room.occupants, pilgrim),
+        refusal: isCurrentRoom ? 'SAME_ROOM' : findRefusal(room, room.occupants, pilgrim),
         hasGroupMember: room.occupants.some((occupant) => isSameGroup(occupant, pilgrim)),
       };
     })

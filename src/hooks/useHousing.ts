@@ -7,6 +7,7 @@ import type {
   Room,
   Stay,
   StayInput,
+  StayList,
 } from '../api/generated/api';
 import { useApiMutation, type Mutation } from './useApiMutation';
 import { requestAllPages, useApiQuery, usePagedQuery, type DataSource } from './useApiQuery';
@@ -61,4 +62,8 @@ export function useCheckOutStay(): Mutation<string, Stay> {
 
 export function useReactivatePilgrim(): Mutation<string, Pilgrim> {
   return useApiMutation((api, pilgrimId, options) => api.reactivatePilgrim(pilgrimId, options));
+}
+
+export function useSwapStays(): Mutation<string[], StayList> {
+  return useApiMutation((api, stayIds, options) => api.swapStays({ stayIds }, options));
 }

@@ -6,7 +6,7 @@ import { PendingDataScreen } from '../../../../src/components/domain/common/Pend
 import { HotelPicker } from '../../../../src/components/domain/housing/HotelPicker';
 import { HousingSteps } from '../../../../src/components/domain/housing/HousingSteps';
 import { RoomConfirmation } from '../../../../src/components/domain/housing/RoomConfirmation';
-import { RoomPicker } from '../../../../src/components/domain/housing/RoomPicker';
+import { HotelRoomPicker } from '../../../../src/components/domain/housing/RoomPicker';
 import { useHotelSelection } from '../../../../src/components/domain/housing/useHotelSelection';
 import type { RoomOption } from '../../../../src/domain/roomOptions';
 import { usePilgrim } from '../../../../src/hooks/usePilgrims';
@@ -50,7 +50,7 @@ export default function AssignRoomScreen(): ReactNode {
     >
       <HousingSteps selection={selection} />
       {hotel ? (
-        <RoomPicker
+        <HotelRoomPicker
           hotelId={hotel.id}
           pilgrim={pilgrim}
           selectedRoomId={option?.room.id}

@@ -1,63 +1,44 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Stay } from '../../../../src/api/generated/api';
 import { AppScreen } from '../../../../src/components/domain/common/AppScreen';
-import { DataList } from '../../../../src/components/domain/common/DataList';
-import { StayActions } from '../../../../src/components/domain/housing/StayActions';
-import { ListItem } from '../../../../src/components/ui/ListItem';
-import { ModalSheet } from '../../../../src/components/ui/ModalSheet';
-import { SearchField } from '../../../../src/components/ui/SearchField';
-import { useHotel, useStayList } from '../../../../src/hooks/useHousing';
-import { useSearchText } from '../../../../src/hooks/useSearchText';
+import { PendingDataScreen } from '../../../../src/components/domain/common/PendingDataScreen';
+import { HotelGuestList } from '../../../../src/components/domain/housing/HotelGuestList';
+import { RoomGrid } from '../../../../src/components/domain/housing/RoomGrid';
+import { RoomingListButton } from '../../../../src/components/domain/housing/RoomingListButton';
+import { SegmentedControl } from '../../../../src/components/ui/SegmentedControl';
+import { useHotel } from '../../../../src/hooks/useHousing';
+import { useRoomingList } from '../../../../src/hooks/useRoomingList';
 import { useFormatters } from '../../../../src/i18n/useFormatters';
 
-export default function HotelGuestsScreen(): ReactNode {
+const SEGMENTS = ['rooms', 'guests'] as const;
+
+export default function HotelScreen(): ReactNode {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { search, fieldProps } = useSearchText();
-  const hotel = useHotel(id).data;
-  const stays = useStayList({ hotelId: id, search });
-  const [selectedStay, setSelectedStay] = useState<Stay | null>(null);
-  const closeSheet = (): void => setSelectedStay(null);
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('rooms');
+  const source = useHotel(id);
+  const hotel = source.data;
+  const roomingList = useRoomingList(hotel?.name ?? '', { hotelId: id });
+  if (!hotel) return <PendingDataScreen title={t('housing.hotel')} source={source} />;
   return (
     <AppScreen
       isScrollable={false}
-      title={hotel?.name ?? t('housing.hotel')}
-      subtitle={
-        hotel &&
-        joinDetails(
-          t(`housing.cityName.${hotel.city}`),
-          t('housing.freeBedCount', { count: hotel.freeBedCount }),
-        )
-      }
-      source={stays}
-    >
-      <SearchField label={t('pilgrims.search')} {...fieldProps} />
-      <DataList
-        source={stays}
-        sections={{ getKey: (stay) => t('housing.roomTitle', { number: stay.roomNumber }) }}
-        getItemKey={(stay) => stay.id}
-        isFiltered={search !== ''}
-        empty={{
-          icon: 'bed-outline',
-          title: t('housing.noGuests'),
-          message: t('housing.noGuestsHint'),
-        }}
-        renderItem={(stay) => (
-          <ListItem
-            title={stay.fullName}
-            subtitle={joinDetails(t(`pilgrims.gender.${stay.gender}`), stay.groupName)}
-            onPress={() => setSelectedStay(stay)}
-          />
-        )}
-      />
-      {selectedStay && (
-        <ModalSheet title={selectedStay.fullName} onClose={closeSheet}>
-          <StayActions stay={selectedStay} onDone={closeSheet} />
-        </ModalSheet>
+      title={hotel.name}
+      subtitle={joinDetails(
+        t(`housing.cityName.${hotel.city}`),
+        t('housing.freeBedCount', { count: hotel.freeBedCount }),
       )}
+      source={source}
+      actions={hotel.freeBedCount < hotel.bedCount && <RoomingListButton list={roomingList} />}
+    >
+      <SegmentedControl
+        options={SEGMENTS.map((value) => ({ value, label: t(`housing.segment.${value}`) }))}
+        value={segment}
+        onChange={setSegment}
+      />
+      {segment === 'rooms' ? <RoomGrid hotel={hotel} /> : <HotelGuestList hotelId={id} />}
     </AppScreen>
   );
 }

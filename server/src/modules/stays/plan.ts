@@ -1,8 +1,9 @@
 import { asc, eq } from 'drizzle-orm';
 import { matchAny } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
-import { hotels, pilgrims, rooms } from '../../db/schema/index.ts';
 import { requireRecord } from '../../db/records.ts';
+import { hotels, pilgrims, rooms } from '../../db/schema/index.ts';
+import type { PilgrimRow } from '../pilgrims/queries.ts';
 import { attachOccupants, type RoomRow } from '../rooms/occupancy.ts';
 import type { Room } from '../rooms/schemas.ts';
 import { createRoomNumberSortKeys } from '../rooms/service.ts';
@@ -23,16 +24,31 @@ async function getHotelRooms(db: Database, hotelId: string): Promise<Room[]> {
 }
 
 /** Sorts relatives together, and makes the plan independent of the order of `ids`. */
-async function getPlanPilgrims(db: Database, ids: string[]): Promise<PlanPilgrim[]> {
-  const { id, fullName, gender, groupName, familyCode, needsWheelchair, status } = pilgrims;
+async function getPilgrimRows(db: Database, ids: string[]): Promise<PilgrimRow[]> {
   const rows = await db
-    .select({ id, fullName, gender, groupName, familyCode, needsWheelchair, status })
+    .select()
     .from(pilgrims)
-    .where(matchAny(id, ids))
-    .orderBy(pilgrims.groupKey, familyCode, fullName, id);
+    .where(matchAny(pilgrims.id, ids))
+    .orderBy(pilgrims.groupKey, pilgrims.familyCode, pilgrims.fullName, pilgrims.id);
   const requirePilgrim = createRecordLookup(rows, pilgrims);
   ids.forEach(requirePilgrim);
-  return rows.map(({ id: pilgrimId, ...fields }) => ({ pilgrimId, ...fields }));
+  return rows;
+}
+
+function toPlanPilgrim(row: PilgrimRow, openStayId: string | null): PlanPilgrim {
+  return {
+    pilgrimId: row.id,
+    fullName: row.fullName,
+    gender: row.gender,
+    nationality: row.nationality,
+    passportNo: row.passportNo,
+    nationalId: row.nationalId,
+    groupName: row.groupName,
+    familyCode: row.familyCode,
+    needsWheelchair: row.needsWheelchair,
+    status: row.status,
+    openStayId,
+  };
 }
 
 /** Proposes a room in the hotel for each pilgrim. Takes no lock and saves nothing. */
@@ -41,8 +57,10 @@ export async function planStays(
   { hotelId, pilgrimIds }: PlanInput,
 ): Promise<RoomPlan> {
   const hotelRooms = await getHotelRooms(db, hotelId);
-  const planPilgrims = await getPlanPilgrims(db, pilgrimIds);
   const openStays = await getOpenStaysByPilgrimId(db, pilgrimIds);
+  const planPilgrims = (await getPilgrimRows(db, pilgrimIds)).map((row) =>
+    toPlanPilgrim(row, openStays.get(row.id)?.id ?? null),
+  );
 
   function findExclusion({ pilgrimId, status }: PlanPilgrim): UnassignedCode | null {
     if (status !== 'received' && status !== 'housed') return 'PILGRIM_NOT_RECEIVED';
@@ -53,9 +71,8 @@ export async function planStays(
   const roomIdsByPilgrimId = allocateRooms(candidates, hotelRooms);
   const plan: RoomPlan = { assignments: [], unassigned: [], pilgrims: planPilgrims };
   for (const pilgrim of planPilgrims) {
-    const { pilgrimId } = pilgrim;
+    const { pilgrimId, openStayId: expectedStayId } = pilgrim;
     const roomId = roomIdsByPilgrimId.get(pilgrimId);
-    const expectedStayId = openStays.get(pilgrimId)?.id ?? null;
     if (roomId) plan.assignments.push({ pilgrimId, roomId, expectedStayId });
     else plan.unassigned.push({ pilgrimId, code: findExclusion(pilgrim) ?? 'NO_ELIGIBLE_ROOM' });
   }

@@ -3,7 +3,6 @@ import { idSchema, searchQuerySchema } from '../../http/fieldSchemas.ts';
 import { MAX_BATCH_SIZE } from '../../rules/limits.ts';
 import { citySchema } from '../hotels/schemas.ts';
 import { genderSchema, pilgrimSchema } from '../pilgrims/schemas.ts';
-import { roomSchema } from '../rooms/schemas.ts';
 import { groupFilterSchema } from './groupSchemas.ts';
 
 function areDistinct(ids: string[]): boolean {
@@ -71,9 +70,19 @@ const unassignedCodeSchema = z
   .meta({ id: 'UnassignedCode', description: 'ALREADY_HOUSED: keeps their room in this hotel' });
 export type UnassignedCode = z.output<typeof unassignedCodeSchema>;
 
-const planPilgrimSchema = roomSchema.shape.occupants.element
-  .omit({ stayId: true })
-  .extend({ status: pilgrimSchema.shape.status })
+const planPilgrimSchema = pilgrimSchema
+  .pick({
+    fullName: true,
+    gender: true,
+    nationality: true,
+    passportNo: true,
+    nationalId: true,
+    groupName: true,
+    familyCode: true,
+    needsWheelchair: true,
+    status: true,
+  })
+  .extend({ pilgrimId: idSchema, openStayId: idSchema.nullable() })
   .meta({ id: 'PlanPilgrim' });
 export type PlanPilgrim = z.output<typeof planPilgrimSchema>;
 

@@ -1,9 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Pilgrim } from '../../../api/generated/api';
 import { usePilgrimList } from '../../../hooks/usePilgrims';
 import { useSearchText } from '../../../hooks/useSearchText';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { layout } from '../../../theme/layout';
+import { AppButton } from '../../ui/AppButton';
+import { ChoiceRow } from '../../ui/ChoiceRow';
 import { SearchField } from '../../ui/SearchField';
 import { DataList } from '../common/DataList';
 import { PilgrimListItem } from '../pilgrims/PilgrimListItem';
@@ -12,14 +17,56 @@ function startCheckIn(pilgrim: Pilgrim): void {
   router.navigate(`/housing/assign/${pilgrim.id}`);
 }
 
+interface AwaitingRoomListProps {
+  /** Null unless several pilgrims are being selected for one room plan. */
+  selectedIds: string[] | null;
+  onSelectionChange: (selectedIds: string[] | null) => void;
+}
+
 /** Received pilgrims who have no room yet. */
-export function AwaitingRoomList(): ReactNode {
+export function AwaitingRoomList({
+  selectedIds,
+  onSelectionChange,
+}: AwaitingRoomListProps): ReactNode {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
   const { search, fieldProps } = useSearchText();
   const pilgrims = usePilgrimList({ status: 'received', search });
+
+  function renderPilgrim(pilgrim: Pilgrim): ReactNode {
+    if (!selectedIds) return <PilgrimListItem pilgrim={pilgrim} showsTrip onPress={startCheckIn} />;
+    const { id, fullName, gender, groupName, flightCode } = pilgrim;
+    const isChecked = selectedIds.includes(id);
+    return (
+      <ChoiceRow
+        role="checkbox"
+        label={fullName}
+        description={joinDetails(t(`pilgrims.gender.${gender}`), groupName, flightCode)}
+        isChecked={isChecked}
+        onPress={() =>
+          onSelectionChange(
+            isChecked
+              ? selectedIds.filter((selectedId) => selectedId !== id)
+              : [...selectedIds, id],
+          )
+        }
+      />
+    );
+  }
+
   return (
     <>
-      <SearchField label={t('pilgrims.search')} {...fieldProps} />
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <SearchField label={t('pilgrims.search')} {...fieldProps} />
+        </View>
+        <AppButton
+          variant="secondary"
+          isCompact
+          label={t(selectedIds ? 'common.cancel' : 'housing.select')}
+          onPress={() => onSelectionChange(selectedIds ? null : [])}
+        />
+      </View>
       <DataList
         source={pilgrims}
         getItemKey={(pilgrim) => pilgrim.id}
@@ -30,9 +77,7 @@ export function AwaitingRoomList(): ReactNode {
           title: t('housing.nobodyWaiting'),
           message: t('housing.nobodyWaitingHint'),
         }}
-        renderItem={(pilgrim) => (
-          <PilgrimListItem pilgrim={pilgrim} showsTrip onPress={startCheckIn} />
-        )}
+        renderItem={renderPilgrim}
       />
     </>
   );

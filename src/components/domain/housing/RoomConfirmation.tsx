@@ -16,6 +16,7 @@ import { useShowToast } from '../../ui/Toast';
 import { useDisclosure } from '../../ui/useDisclosure';
 import { navigateBack } from '../common/navigation';
 import type { SelectedHotel } from './useHotelSelection';
+import { useHousingLabels } from './useHousingLabels';
 
 interface RoomConfirmationProps {
   pilgrim: Pilgrim;
@@ -36,6 +37,7 @@ export function RoomConfirmation({
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { describeError } = useErrorMessages();
+  const { describeRefusal } = useHousingLabels();
   const showToast = useShowToast();
   const assignRoom = useAssignRoom();
   const mixedGenderDialog = useDisclosure();
@@ -52,9 +54,7 @@ export function RoomConfirmation({
     }
   }
 
-  const refusalMessage =
-    refusal && t(refusal === 'ROOM_FULL' ? 'housing.roomIsFull' : `errors.codes.${refusal}`);
-  const alertTitle = refusalMessage ?? failureMessage;
+  const alertTitle = refusal ? describeRefusal(refusal) : failureMessage;
   return (
     <>
       {alertTitle !== null && <InlineAlert tone="danger" title={alertTitle} />}

@@ -1,8 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { normalizeIdentifier } from '../../../../server/src/rules/identifiers';
-import type { Pilgrim } from '../../../api/generated/api';
-import { buildRoomOptions, type RoomOption } from '../../../domain/roomOptions';
+import {
+  findRoomRefusal,
+  type EligibilityRule,
+} from '../../../../server/src/rules/roomEligibility';
+import {
+  buildRoomOptions,
+  type OccupiedRoom,
+  type RoomCandidate,
+  type RoomOption,
+} from '../../../domain/roomOptions';
+import type { DataSource } from '../../../hooks/useApiQuery';
 import { useHotelRooms } from '../../../hooks/useHousing';
 import { SearchField } from '../../ui/SearchField';
 import { DataList } from '../common/DataList';
@@ -10,21 +19,22 @@ import { useOpenAdminAction } from '../common/useOpenAdminAction';
 import { RoomOptionCard } from './RoomOptionCard';
 
 interface RoomPickerProps {
-  hotelId: string;
-  pilgrim: Pilgrim;
+  rooms: DataSource<OccupiedRoom[]>;
+  pilgrim: RoomCandidate;
+  findRefusal: EligibilityRule;
   selectedRoomId: string | undefined;
   onSelect: (option: RoomOption) => void;
 }
 
 /** Lists the rooms that `pilgrim` can take, and below them the others with the reason. */
 export function RoomPicker({
-  hotelId,
+  rooms,
   pilgrim,
+  findRefusal,
   selectedRoomId,
   onSelect,
 }: RoomPickerProps): ReactNode {
   const { t } = useTranslation();
-  const rooms = useHotelRooms(hotelId);
   const openAdminAction = useOpenAdminAction();
   const [search, setSearch] = useState('');
   const numberPart = normalizeIdentifier(search);
@@ -33,6 +43,7 @@ export function RoomPicker({
     buildRoomOptions(
       rooms.data.filter((room) => room.number.includes(numberPart)),
       pilgrim,
+      findRefusal,
     );
   return (
     <>
@@ -61,4 +72,12 @@ export function RoomPicker({
       />
     </>
   );
+}
+
+type HotelRoomPickerProps = Omit<RoomPickerProps, 'rooms' | 'findRefusal'> & { hotelId: string };
+
+/** The room step of a single check-in or move, with the hotel's live occupancy. */
+export function HotelRoomPicker({ hotelId, ...pickerProps }: HotelRoomPickerProps): ReactNode {
+  const rooms = useHotelRooms(hotelId);
+  return <RoomPicker {...pickerProps} rooms={rooms} findRefusal={findRoomRefusal} />;
 }

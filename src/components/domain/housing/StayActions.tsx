@@ -11,9 +11,14 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { useDisclosure } from '../../ui/useDisclosure';
 
+export type StaySummary = Pick<
+  Stay,
+  'id' | 'pilgrimId' | 'fullName' | 'roomNumber' | 'hotelId' | 'hotelName'
+>;
+
 interface StayActionsProps {
   /** Undefined disables both actions. */
-  stay: Stay | undefined;
+  stay: StaySummary | undefined;
   onDone?: () => void;
 }
 
@@ -28,7 +33,7 @@ export function StayActions({ stay, onDone }: StayActionsProps): ReactNode {
     router.navigate(`/housing/assign/${stay?.pilgrimId}?stayId=${stay?.id}`);
   }
 
-  async function confirmCheckOut({ id, fullName }: Stay): Promise<void> {
+  async function confirmCheckOut({ id, fullName }: StaySummary): Promise<void> {
     await runAction(() => checkOutStay(id), t('housing.checkedOutToast', { name: fullName }));
     onDone?.();
   }

@@ -1,0 +1,110 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { matchesSearchTerms, toSearchTerms } from '../../../../server/src/rules/nameMatching';
+import { AppScreen } from '../../../../src/components/domain/common/AppScreen';
+import { DataList } from '../../../../src/components/domain/common/DataList';
+import { navigateBack } from '../../../../src/components/domain/common/navigation';
+import { PendingDataScreen } from '../../../../src/components/domain/common/PendingDataScreen';
+import { AppButton } from '../../../../src/components/ui/AppButton';
+import { AppText } from '../../../../src/components/ui/AppText';
+import { ChoiceRow } from '../../../../src/components/ui/ChoiceRow';
+import { EmptyPlaceholder } from '../../../../src/components/ui/EmptyPlaceholder';
+import { SearchField } from '../../../../src/components/ui/SearchField';
+import {
+  canSwapRooms,
+  listHotelGuests,
+  type HotelGuest,
+} from '../../../../src/domain/hotelOccupancy';
+import { useHotelRooms, useSwapStays } from '../../../../src/hooks/useHousing';
+import { useRunAction } from '../../../../src/hooks/useRunAction';
+import { useSearchText } from '../../../../src/hooks/useSearchText';
+import { joinLines, useFormatters } from '../../../../src/i18n/useFormatters';
+
+function matchesGuest({ fullName, groupName, room }: HotelGuest, search: string): boolean {
+  const searchText = toSearchTerms([fullName, groupName, room.number].join(' ')).join(' ');
+  return matchesSearchTerms(searchText, toSearchTerms(search));
+}
+
+/** Exchanges a pilgrim's room with that of another guest of the hotel. */
+export default function SwapRoomsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
+  const { stayId, hotelId } = useLocalSearchParams<{ stayId: string; hotelId: string }>();
+  const { search, fieldProps } = useSearchText();
+  const source = useHotelRooms(hotelId);
+  const runAction = useRunAction();
+  const swapStays = useSwapStays();
+  const [partnerStayId, setPartnerStayId] = useState<string | null>(null);
+  const guests = useMemo(() => listHotelGuests(source.data ?? []), [source.data]);
+  const guest = guests.find((other) => other.stayId === stayId);
+  const partner = guests.find((other) => other.stayId === partnerStayId);
+  const candidates = useMemo(
+    () =>
+      guest &&
+      guests.filter(
+        (other) => canSwapRooms(guest, other) && (!search || matchesGuest(other, search)),
+      ),
+    [guests, guest, search],
+  );
+  const title = t('housing.swap.title');
+  if (!source.data) return <PendingDataScreen title={title} source={source} />;
+  if (!guest) {
+    return (
+      <AppScreen title={title}>
+        <EmptyPlaceholder icon="repeat" tone="neutral" title={t('housing.swap.stayClosed')} />
+      </AppScreen>
+    );
+  }
+
+  async function confirmSwap(otherStayId: string): Promise<void> {
+    if (await runAction(() => swapStays([stayId, otherStayId]), t('housing.swap.savedToast')))
+      navigateBack();
+  }
+
+  return (
+    <AppScreen
+      isScrollable={false}
+      title={title}
+      subtitle={joinDetails(guest.fullName, t('housing.roomTitle', { number: guest.room.number }))}
+      source={source}
+      footer={
+        partner && (
+          <>
+            <AppText color="textMuted">
+              {joinLines(
+                t('housing.swap.movesTo', { name: guest.fullName, number: partner.room.number }),
+                t('housing.swap.movesTo', { name: partner.fullName, number: guest.room.number }),
+              )}
+            </AppText>
+            <AppButton
+              label={t('housing.swap.confirm')}
+              onPress={() => confirmSwap(partner.stayId)}
+            />
+          </>
+        )
+      }
+    >
+      <SearchField label={t('housing.swap.search')} {...fieldProps} />
+      <DataList
+        source={{ ...source, data: candidates }}
+        getItemKey={(candidate) => candidate.stayId}
+        sections={{ getKey: ({ room }) => t('housing.roomTitle', { number: room.number }) }}
+        isFiltered={search !== ''}
+        empty={{
+          icon: 'repeat',
+          title: t('housing.swap.none'),
+          message: t('housing.swap.noneHint'),
+        }}
+        renderItem={(candidate) => (
+          <ChoiceRow
+            label={candidate.fullName}
+            description={candidate.groupName ?? t('pilgrims.individual')}
+            isChecked={candidate.stayId === partnerStayId}
+            onPress={() => setPartnerStayId(candidate.stayId)}
+          />
+        )}
+      />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { screen, waitFor } from 'expo-router/testing-library';
+import { buildPage, buildPilgrim } from '../support/builders';
+import {
+  buildHotelResponses,
+  buildOccupant,
+  buildRoom,
+  TEST_HOTEL,
+} from '../support/housingBuilders';
+import { pressButton, renderScreen } from '../support/renderScreen';
+
+const woman = buildOccupant(buildPilgrim({ fullName: 'Ratna Sari' }));
+const otherWoman = buildOccupant(buildPilgrim({ fullName: 'Wulan Putri' }));
+const man = buildOccupant(buildPilgrim({ fullName: 'Agus Salim', gender: 'm' }));
+const responses = {
+  ...buildHotelResponses([
+    buildRoom('501', { occupants: [woman] }),
+    buildRoom('502', { occupants: [otherWoman] }),
+    buildRoom('503', { occupants: [man], gender: 'm' }),
+  ]),
+  'GET /stays': buildPage([
+    { ...woman, roomId: 'room-501', roomNumber: '501', hotelName: TEST_HOTEL.name },
+  ]),
+};
+const renderHotel = () => renderScreen(`/housing/hotels/${TEST_HOTEL.id}`, { responses });
+const renderSwap = (stayId) =>
+  renderScreen(`/housing/swap/${stayId}?hotelId=${TEST_HOTEL.id}`, { responses });
+
+test('shows the free beds for men, women and families', async () => {
+  await renderHotel();
+  expect(await screen.findByLabelText('Men: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Women: 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Family: 0')).toBeOnTheScreen();
+});
+
+test('a room in the grid opens its occupants', async () => {
+  await renderHotel();
+  await pressButton('Room 503 · Men · 1 of 2');
+  expect(await screen.findByText('Agus Salim')).toBeOnTheScreen();
+});
+
+test("shares the hotel's rooming list as CSV", async () => {
+  const { device } = await renderHotel();
+  const shareCsv = jest.spyOn(device.fileSharing, 'shareCsv');
+  await pressButton('Share rooming list');
+  await pressButton('Share as CSV');
+  await waitFor(() =>
+    expect(shareCsv).toHaveBeenCalledWith(
+      'Rooming-list-Dar-Al-Safwa',
+      '\uFEFFRoom,Full name,Gender,Nationality,Passport or ID,Group,Hotel\r\n501,Ratna Sari,Female,Indonesia,AB1234567,,Dar Al Safwa',
+    ),
+  );
+});
+
+test('a swap offers only pilgrims whose room suits both', async () => {
+  await renderSwap(woman.stayId);
+  expect(await screen.findByRole('radio')).toHaveTextContent(/Wulan Putri/);
+});
+
+test('a swap of a closed stay says that the pilgrim has left', async () => {
+  await renderSwap('closed-stay');
+  expect(await screen.findByText('This pilgrim has left that room')).toBeOnTheScreen();
+});
