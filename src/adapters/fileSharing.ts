@@ -28,7 +28,7 @@ async function shareTemporaryFile(
   writeFile: (file: File) => Promise<void>,
 ): Promise<void> {
   const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME, String(Date.now()));
-  directory.create({ intermediates: true });
+  directory.create({ intermediates: true, idempotent: true });
   try {
     const file = new File(directory, fileName);
     await writeFile(file);
