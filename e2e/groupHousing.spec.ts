@@ -153,6 +153,7 @@ test('swaps two pilgrims between full rooms', async ({ phone, admin }) => {
 });
 
 test("a group's printed rooming list shows only its members, with markup as text", async ({
+  page,
   phone,
   admin,
 }) => {
@@ -166,9 +167,8 @@ test("a group's printed rooming list shows only its members, with markup as text
   await createTestStay(admin, hotel.rooms[0].id);
   await openGroup(phone);
   const html = await shareRoomingList(phone, 'pdf');
-  await phone.page.goto('about:blank');
-  await phone.page.setContent(html);
-  await expect(phone.page.locator('td')).toHaveText([
+  await page.setContent(html);
+  await expect(page.locator('td')).toHaveText([
     '101',
     fullName,
     'Male',

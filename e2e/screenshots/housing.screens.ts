@@ -115,11 +115,19 @@ test('hotel @main', async ({ phone, phone: { t }, signInWithDevData, captureScre
   await captureScreen('housing-hotel-6-guests');
   await phone.pressButton(t('housing.roomingList.share'));
   await captureScreen('housing-hotel-7-share');
-  await phone.pressButton(t('common.close'));
+});
+
+test('rooming list', async ({ phone, phone: { t, page }, signInWithDevData, captureScreen }) => {
+  await signInWithDevData('supervisor');
+  await openHousing(phone);
+  await phone.chooseOption(t('housing.segment.hotels'));
+  await phone.pressText('Dar Al Safwa');
   const html = await shareRoomingList(phone, 'pdf');
-  await phone.page.goto('about:blank');
-  await phone.page.setViewportSize(A4_PRINTABLE_PIXELS);
-  await phone.page.setContent(html);
+  await page.route('**/rooming-list', (route) =>
+    route.fulfill({ contentType: 'text/html', body: html }),
+  );
+  await page.setViewportSize(A4_PRINTABLE_PIXELS);
+  await phone.launch('/rooming-list');
   await captureScreen('housing-rooming-list');
 });
 

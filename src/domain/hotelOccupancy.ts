@@ -1,4 +1,5 @@
 import { findPlanRefusal } from '../../server/src/rules/roomEligibility';
+import { toComparisonKey } from '../../server/src/rules/text';
 import type { Occupant, Room, RoomGender } from '../api/generated/api';
 
 export interface HotelGuest extends Occupant {
@@ -20,10 +21,23 @@ function canReplaceGuest(newcomer: HotelGuest, { room, stayId }: HotelGuest): bo
   return findPlanRefusal(room, remainingOccupants, newcomer) === null;
 }
 
-export function canSwapRooms(first: HotelGuest, second: HotelGuest): boolean {
+function canSwapRooms(first: HotelGuest, second: HotelGuest): boolean {
   return (
     first.room.id !== second.room.id &&
     canReplaceGuest(first, second) &&
     canReplaceGuest(second, first)
   );
+}
+
+/** Returns those of `guests` with whom `guest` can swap and whose name, group or room contains `search`. */
+export function listSwapCandidates(
+  guests: readonly HotelGuest[],
+  guest: HotelGuest,
+  search: string,
+): HotelGuest[] {
+  const searchKey = toComparisonKey(search);
+  const matchesSearch = ({ fullName, groupName, room }: HotelGuest): boolean =>
+    !searchKey ||
+    [fullName, groupName, room.number].some((text) => toComparisonKey(text)?.includes(searchKey));
+  return guests.filter((other) => canSwapRooms(guest, other) && matchesSearch(other));
 }

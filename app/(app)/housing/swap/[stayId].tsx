@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { matchesSearchTerms, toSearchTerms } from '../../../../server/src/rules/nameMatching';
 import { AppScreen } from '../../../../src/components/domain/common/AppScreen';
 import { DataList } from '../../../../src/components/domain/common/DataList';
 import { navigateBack } from '../../../../src/components/domain/common/navigation';
@@ -11,20 +10,11 @@ import { AppText } from '../../../../src/components/ui/AppText';
 import { ChoiceRow } from '../../../../src/components/ui/ChoiceRow';
 import { EmptyPlaceholder } from '../../../../src/components/ui/EmptyPlaceholder';
 import { SearchField } from '../../../../src/components/ui/SearchField';
-import {
-  canSwapRooms,
-  listHotelGuests,
-  type HotelGuest,
-} from '../../../../src/domain/hotelOccupancy';
+import { listHotelGuests, listSwapCandidates } from '../../../../src/domain/hotelOccupancy';
 import { useHotelRooms, useSwapStays } from '../../../../src/hooks/useHousing';
 import { useRunAction } from '../../../../src/hooks/useRunAction';
 import { useSearchText } from '../../../../src/hooks/useSearchText';
 import { joinLines, useFormatters } from '../../../../src/i18n/useFormatters';
-
-function matchesGuest({ fullName, groupName, room }: HotelGuest, search: string): boolean {
-  const searchText = toSearchTerms([fullName, groupName, room.number].join(' ')).join(' ');
-  return matchesSearchTerms(searchText, toSearchTerms(search));
-}
 
 /** Exchanges a pilgrim's room with that of another guest of the hotel. */
 export default function SwapRoomsScreen(): ReactNode {
@@ -40,11 +30,7 @@ export default function SwapRoomsScreen(): ReactNode {
   const guest = guests.find((other) => other.stayId === stayId);
   const partner = guests.find((other) => other.stayId === partnerStayId);
   const candidates = useMemo(
-    () =>
-      guest &&
-      guests.filter(
-        (other) => canSwapRooms(guest, other) && (!search || matchesGuest(other, search)),
-      ),
+    () => guest && listSwapCandidates(guests, guest, search),
     [guests, guest, search],
   );
   const title = t('housing.swap.title');

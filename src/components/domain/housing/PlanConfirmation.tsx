@@ -8,6 +8,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { AppButton } from '../../ui/AppButton';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { useShowToast } from '../../ui/Toast';
+import { navigateBack } from '../common/navigation';
 import { useDiscardGuard } from '../common/useDiscardGuard';
 import { finishRoomPlan } from './planNavigation';
 
@@ -40,7 +41,7 @@ export function PlanConfirmation({
   const { discardDialog, releaseGuard } = useDiscardGuard(hasEdits);
   const [failure, setFailure] = useState<unknown>(null);
   const count = assignments.length;
-  const isMove = count > 0 && assignments.every((assignment) => assignment.expectedStayId);
+  const isMove = assignments.every((assignment) => assignment.expectedStayId);
 
   async function savePlan(): Promise<void> {
     setFailure(null);
@@ -64,9 +65,9 @@ export function PlanConfirmation({
     );
   }
 
-  return (
-    <>
-      {isPlanRefused(failure) ? (
+  function renderAction(): ReactNode {
+    if (isPlanRefused(failure)) {
+      return (
         <>
           <InlineAlert
             tone="danger"
@@ -75,18 +76,24 @@ export function PlanConfirmation({
           />
           <AppButton icon="refresh" label={t('housing.plan.replan')} onPress={onReplan} />
         </>
-      ) : (
-        <>
-          {failure !== null && <InlineAlert tone="danger" title={describeError(failure)} />}
-          <AppButton
-            label={t(isMove ? 'housing.plan.confirmMove' : 'housing.plan.confirmCheckIn', {
-              count,
-            })}
-            isDisabled={count === 0}
-            onPress={savePlan}
-          />
-        </>
-      )}
+      );
+    }
+    if (count === 0)
+      return <AppButton label={t('housing.plan.chooseAnotherHotel')} onPress={navigateBack} />;
+    return (
+      <>
+        {failure !== null && <InlineAlert tone="danger" title={describeError(failure)} />}
+        <AppButton
+          label={t(isMove ? 'housing.plan.confirmMove' : 'housing.plan.confirmCheckIn', { count })}
+          onPress={savePlan}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {renderAction()}
       {discardDialog}
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { holdsOneFamily, type PlannedRoom } from '../../../domain/roomPlan';
+import { joinLines } from '../../../i18n/useFormatters';
 import { layout } from '../../../theme/layout';
 import { AppText } from '../../ui/AppText';
 import { StatusIndicator } from '../../ui/StatusIndicator';
@@ -16,7 +17,7 @@ export function PlannedRoomCard({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { describeOccupancy, joinNames } = useHousingLabels();
+  const { describeOccupancy } = useHousingLabels();
   return (
     <SurfaceCard onPress={onPress}>
       <View style={layout.row}>
@@ -42,7 +43,7 @@ export function PlannedRoomCard({
           )}
         </View>
       </View>
-      <AppText>{joinNames(room.newcomers)}</AppText>
+      <AppText>{joinLines(...room.newcomers.map((pilgrim) => pilgrim.fullName))}</AppText>
     </SurfaceCard>
   );
 }

@@ -2,19 +2,21 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ROOM_GENDERS } from '../../../../server/src/rules/enums';
-import type { Hotel, Room } from '../../../api/generated/api';
+import type { Hotel, Room, RoomGender } from '../../../api/generated/api';
 import { countFreeBeds } from '../../../domain/hotelOccupancy';
 import { useHotelRooms } from '../../../hooks/useHousing';
 import { layout } from '../../../theme/layout';
 import { spacing } from '../../../theme/tokens';
+import type { IconName } from '../../ui/AppIcon';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { StatTile } from '../../ui/StatTile';
 import { DataList } from '../common/DataList';
 import { useOpenAdminAction } from '../common/useOpenAdminAction';
 import { RoomSheet } from './RoomSheet';
-import { ROOM_GENDER_ICONS, RoomTile } from './RoomTile';
+import { RoomTile } from './RoomTile';
 
 const MAX_COLUMN_COUNT = 4;
+const ROOM_GENDER_ICONS: Record<RoomGender, IconName> = { m: 'man', f: 'woman', family: 'people' };
 
 function splitIntoRows(rooms: Room[], columnCount: number): Room[][] {
   return Array.from({ length: Math.ceil(rooms.length / columnCount) }, (_, rowIndex) =>

@@ -12,7 +12,6 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { SummaryCard, toProgressFigures } from '../../ui/SummaryCard';
 import { AppScreen } from '../common/AppScreen';
 import { DataList } from '../common/DataList';
-import { navigateBack } from '../common/navigation';
 import { PlanConfirmation } from './PlanConfirmation';
 import { PlannedRoomCard } from './PlannedRoomCard';
 import { ReassignSheet, type PlanSelection } from './ReassignSheet';
@@ -103,7 +102,6 @@ export function RoomPlanReview({ snapshot, groupName, onReplan }: RoomPlanReview
         empty={{
           icon: 'business-outline',
           title: t('housing.plan.empty'),
-          action: { label: t('housing.plan.chooseAnotherHotel'), onPress: navigateBack },
         }}
         renderItem={(room) => <PlannedRoomCard room={room} onPress={() => openRoom(room)} />}
       />

@@ -1,22 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { Room, RoomGender } from '../../../api/generated/api';
+import { StyleSheet } from 'react-native';
+import type { Room } from '../../../api/generated/api';
 import { formatRatio } from '../../../i18n/numbers';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { TONES, type Tone } from '../../../theme/colors';
 import { useTheme } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
-import { AppIcon, type IconName } from '../../ui/AppIcon';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { useHousingLabels } from './useHousingLabels';
-
-export const ROOM_GENDER_ICONS: Record<RoomGender, IconName> = {
-  m: 'man',
-  f: 'woman',
-  family: 'people',
-};
 
 function getRoomTone({ freeBedCount, occupants }: Room): Tone {
   if (freeBedCount === 0) return 'neutral';
@@ -42,12 +35,12 @@ export function RoomTile({ room, onPress }: { room: Room; onPress: () => void })
       <AppText variant="code" align="center">
         {room.number}
       </AppText>
-      <View style={styles.occupancy}>
-        <AppIcon name={ROOM_GENDER_ICONS[room.gender]} size={14} color={foreground} />
-        <AppText variant="smallBold" color={foreground}>
-          {formatRatio(room.occupants.length, room.capacity)}
-        </AppText>
-      </View>
+      <AppText variant="small" color={foreground} align="center">
+        {t(`housing.roomGender.${room.gender}`)}
+      </AppText>
+      <AppText variant="smallBold" color={foreground} align="center">
+        {formatRatio(room.occupants.length, room.capacity)}
+      </AppText>
     </AppPressable>
   );
 }
@@ -55,12 +48,9 @@ export function RoomTile({ room, onPress }: { room: Room; onPress: () => void })
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.tight,
-    padding: spacing.gap,
+    paddingVertical: spacing.small,
     borderRadius: radii.tile,
     borderWidth: 1,
   },
-  occupancy: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
 });

@@ -6,7 +6,6 @@ interface HousingLabels {
   /** For example "Women · 3 of 4". */
   describeOccupancy: (room: OccupiedRoom) => string;
   describeRefusal: (refusal: NonNullable<RoomOption['refusal']>) => string;
-  joinNames: (pilgrims: readonly { fullName: string }[]) => string;
 }
 
 export function useHousingLabels(): HousingLabels {
@@ -20,6 +19,5 @@ export function useHousingLabels(): HousingLabels {
       ),
     describeRefusal: (refusal) =>
       t(refusal === 'ROOM_FULL' ? 'housing.roomIsFull' : `errors.codes.${refusal}`),
-    joinNames: (pilgrims) => joinDetails(...pilgrims.map((pilgrim) => pilgrim.fullName)),
   };
 }
