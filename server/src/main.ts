@@ -14,6 +14,7 @@ await runCommand(async () => {
   const server = await startServer(runtime, {
     ...config,
     entryMiddleware: requireHttps,
+    requiresSecureSockets: true,
     scheduledJobs,
   });
   stopOnSignal(server);

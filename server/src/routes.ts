@@ -8,6 +8,7 @@ import { hotelRoutes } from './modules/hotels/routes.ts';
 import { importRoutes } from './modules/import/routes.ts';
 import { issueRoutes } from './modules/issues/routes.ts';
 import { meetingRoutes } from './modules/meetings/routes.ts';
+import { notificationRoutes } from './modules/notifications/routes.ts';
 import { pilgrimRoutes } from './modules/pilgrims/routes.ts';
 import { receptionRoutes } from './modules/reception/routes.ts';
 import { roomRoutes } from './modules/rooms/routes.ts';
@@ -27,6 +28,7 @@ export const routes: Route[] = [
   ...importRoutes,
   ...issueRoutes,
   ...meetingRoutes,
+  ...notificationRoutes,
   ...pilgrimRoutes,
   ...receptionRoutes,
   ...roomRoutes,

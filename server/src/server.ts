@@ -2,8 +2,10 @@ import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
+import type { Express, Request } from 'express';
 import { createApp, type AppOptions } from './app.ts';
 import { startScheduler, type ScheduledJob } from './jobs/scheduler.ts';
+import { attachLiveServer } from './live/liveServer.ts';
 import type { Runtime } from './runtime.ts';
 
 /** Longer than the app's 30 s polling interval, so that a phone reuses its TLS connection. */
@@ -13,6 +15,8 @@ export interface ServerOptions extends AppOptions {
   host: string;
   port: number;
   tls?: { cert: Buffer; key: Buffer };
+  /** Socket connections bypass `entryMiddleware`, so they need their own HTTPS check. */
+  requiresSecureSockets?: boolean;
   scheduledJobs?: ScheduledJob[];
 }
 
@@ -22,6 +26,11 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
+/** Express's own test, which honours `trust proxy`, for a request that Express has not handled. */
+function isSecureRequest(app: Express, request: http.IncomingMessage): boolean {
+  return (Object.setPrototypeOf(request, app.request) as Request).secure;
+}
+
 export async function startServer(
   runtime: Runtime,
   options: ServerOptions,
@@ -29,6 +38,11 @@ export async function startServer(
   const app = createApp(runtime, options);
   const httpServer = options.tls ? https.createServer(options.tls, app) : http.createServer(app);
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  const liveServer = attachLiveServer(
+    runtime,
+    httpServer,
+    (request) => !options.requiresSecureSockets || isSecureRequest(app, request),
+  );
   await once(httpServer.listen(options.port, options.host), 'listening');
   const scheduler = options.scheduledJobs && (await startScheduler(runtime, options.scheduledJobs));
 
@@ -36,7 +50,7 @@ export async function startServer(
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       await scheduler?.stop();
-      await once(httpServer.close(), 'close');
+      await liveServer.close();
       await runtime.pool.end();
     },
   };

@@ -1,11 +1,11 @@
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { taskEvents } from '../src/db/schema/index.ts';
 import { markOverdueTasks } from '../src/modules/tasks/overdue.ts';
 import { runInContext } from '../src/runtime.ts';
 import { createMany } from './support/factories.ts';
 import { matchError, test } from './support/fixtures.ts';
+import { startSecondInstance } from './support/secondInstance.ts';
 import { createTestTask, getTimeInHours } from './support/teamFactories.ts';
-import { startTestInstance } from './support/testServer.ts';
 
 test.for(['pending', 'inProgress', 'suspended'])(
   'a %s task past dueAt is delayed by an event without byStaff',
@@ -90,10 +90,7 @@ test('the job delays each task once when two instances run it together', async (
   server,
   admin,
 }) => {
-  const secondInstance = await startTestInstance(server.runtime.databaseUrl, {
-    getNow: server.runtime.getNow,
-  });
-  onTestFinished(secondInstance.stop);
+  const secondInstance = await startSecondInstance(server);
   await createMany(20, () => createTestTask(admin));
   server.setNow(getTimeInHours(2));
   await Promise.all(

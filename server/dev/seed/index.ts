@@ -6,6 +6,7 @@ import { truncateAllTables } from '../databaseAdmin.ts';
 import { seedFlights } from './flights.ts';
 import { seedHousing } from './housing.ts';
 import { seedMeetings } from './meetings.ts';
+import { seedNotifications } from './notifications.ts';
 import { seedPilgrims } from './pilgrims.ts';
 import { seedStaff } from './staff.ts';
 import { seedTasks } from './tasks.ts';
@@ -18,6 +19,7 @@ export async function seedWorkingDay(context: ServiceContext): Promise<void> {
   await seedHousing(context, seededFlights, seededPilgrims);
   await seedTasks(context, seededStaff);
   await seedMeetings(context, seededStaff);
+  await seedNotifications(context, seededStaff, seededFlights);
 }
 
 /** Keeps data that was seeded today, replaces an earlier day's, and refuses any other data. */

@@ -57,3 +57,15 @@ export async function listItems(client: ApiClient, path: string) {
 export async function listTitles(client: ApiClient, path: string) {
   return (await listItems(client, path)).map((item) => item.title);
 }
+
+export function sendTestNotice(lead: ApiClient, fields = {}) {
+  return requireSuccess(
+    lead.post('/notifications', { title: 'Use gate 4', body: 'Gate 2 is closed', ...fields }),
+  );
+}
+
+/** Sets the estimated arrival to `minuteCount` minutes after the scheduled one. */
+export function delayFlight(admin: ApiClient, flight, minuteCount: number, fields = {}) {
+  const estimatedArrival = new Date(Date.parse(flight.scheduledArrival) + minuteCount * 60_000);
+  return requireSuccess(admin.patch(`/flights/${flight.id}`, { estimatedArrival, ...fields }));
+}

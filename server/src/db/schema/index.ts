@@ -2,6 +2,7 @@ export * from './accounts.ts';
 export * from './flights.ts';
 export * from './history.ts';
 export * from './housing.ts';
+export * from './live.ts';
 export * from './meetings.ts';
 export * from './notifications.ts';
 export * from './pilgrims.ts';

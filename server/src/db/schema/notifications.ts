@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { NOTIFICATION_CATEGORIES, NOTIFICATION_TARGET_TYPES } from '../../rules/enums.ts';
 import { staff, teams } from './accounts.ts';
@@ -27,7 +28,22 @@ export const notifications = pgTable(
     senderId: uuid().references(() => staff.id),
     createdAt: createTimestampColumn().notNull(),
   },
-  (table) => [index('notifications_created').on(table.createdAt, table.id)],
+  (table) => [
+    index('notifications_created').on(table.createdAt, table.id),
+    // One index for each way in which a notification reaches a reader.
+    index('notifications_for_everyone')
+      .on(table.createdAt)
+      .where(sql`audience_team_id is null and audience_staff_id is null`),
+    index('notifications_for_team')
+      .on(table.audienceTeamId, table.createdAt)
+      .where(sql`audience_team_id is not null`),
+    index('notifications_for_staff')
+      .on(table.audienceStaffId, table.createdAt)
+      .where(sql`audience_staff_id is not null`),
+    index('notifications_notice_sender')
+      .on(table.senderId, table.createdAt)
+      .where(sql`message_key is null`),
+  ],
 );
 
 export const notificationReads = pgTable(

@@ -10,6 +10,7 @@ import { normalizeFlightCode } from '../../rules/identifiers.ts';
 import { getDayRange, type TimeRange } from '../../rules/operationalDay.ts';
 import type { ServiceContext } from '../../runtime.ts';
 import type { Flight, FlightInput, FlightQuery } from './schemas.ts';
+import { syncFlights } from './sync.ts';
 
 const { scheduledDate, syncedArrival, announcedArrival, syncedStatus, ...publicColumns } =
   getTableColumns(flights);
@@ -70,4 +71,5 @@ export async function updateFlight(
   changes: Partial<FlightInput>,
 ): Promise<void> {
   await updateRecord(context.db, flights, id, changes);
+  await syncFlights(context, id);
 }

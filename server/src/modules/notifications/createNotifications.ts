@@ -1,13 +1,17 @@
 import { notifications } from '../../db/schema/index.ts';
 import type { NotificationTargetType } from '../../rules/enums.ts';
+import type { MessageKey, MessageParamsByKey } from '../../rules/notificationMessages.ts';
 import type { ServiceContext } from '../../runtime.ts';
-import { renderMessage, type MessageKey, type MessageParamsByKey } from './messages.ts';
+import { renderMessage } from './messages.ts';
 
 export type Audience = 'everyone' | { teamId: string } | { staffIds: string[] };
 
-interface GeneratedNotification<TKey extends MessageKey> {
+export interface GeneratedMessage<TKey extends MessageKey> {
   messageKey: TKey;
   messageParams: MessageParamsByKey[TKey];
+}
+
+interface GeneratedNotification<TKey extends MessageKey> extends GeneratedMessage<TKey> {
   audience: Audience;
   target?: { type: NotificationTargetType; id: string };
 }
@@ -44,10 +48,7 @@ export async function createNotifications<TKey extends MessageKey>(
       })),
   );
   if (rows.length === 0) return;
-  const insertedRows = await context.db
-    .insert(notifications)
-    .values(rows)
-    .returning({ id: notifications.id });
-  for (const { id } of insertedRows)
-    context.publishEvent({ type: 'notificationCreated', notificationId: id });
+  for (const notification of await context.db.insert(notifications).values(rows).returning()) {
+    context.publishEvent({ type: 'notificationCreated', notification });
+  }
 }

@@ -1,24 +1,6 @@
-import type { IssueCategory, NotificationCategory } from '../../rules/enums.ts';
+import type { NotificationCategory } from '../../rules/enums.ts';
+import type { MessageKey, MessageParamsByKey } from '../../rules/notificationMessages.ts';
 import { OPERATIONAL_TIME_ZONE } from '../../rules/operationalDay.ts';
-
-/** The parameters of each generated notification. A name that ends in `At` holds an ISO timestamp. */
-export type MessageParamsByKey = {
-  flightLater: { flightCode: string; minuteCount: number; arrivalAt: string };
-  flightEarlier: { flightCode: string; minuteCount: number; arrivalAt: string };
-  flightCancelled: { flightCode: string; originIata: string; arrivalAt: string };
-  flightDiverted: { flightCode: string; originIata: string; arrivalAt: string };
-  pilgrimMoved: { pilgrimName: string; hotelName: string; roomNumber: string };
-  groupHoused: { pilgrimCount: number; hotelName: string; staffName: string };
-  hotelFull: { hotelName: string };
-  taskAssigned: { taskTitle: string; staffName: string };
-  taskDelayed: { taskTitle: string; dueAt: string };
-  taskCommented: { taskTitle: string; staffName: string };
-  meetingCreated: { meetingTitle: string; startAt: string };
-  meetingRescheduled: { meetingTitle: string; startAt: string };
-  meetingCancelled: { meetingTitle: string; startAt: string };
-  issueReported: { pilgrimName: string; issueCategory: IssueCategory; staffName: string };
-};
-export type MessageKey = keyof MessageParamsByKey;
 
 interface RenderedMessage {
   category: NotificationCategory;
@@ -47,9 +29,14 @@ const MESSAGE_TEMPLATES: {
     title: `${flightCode} is ${minuteCount} minutes late`,
     body: `Now arriving ${formatTime(arrivalAt)}`,
   }),
+  flightPostponed: ({ flightCode, minuteCount, arrivalAt }) => ({
+    category: 'flight',
+    title: `${flightCode} arrives ${minuteCount} minutes later`,
+    body: `Now arriving ${formatTime(arrivalAt)}`,
+  }),
   flightEarlier: ({ flightCode, minuteCount, arrivalAt }) => ({
     category: 'flight',
-    title: `${flightCode} is ${minuteCount} minutes earlier`,
+    title: `${flightCode} arrives ${minuteCount} minutes earlier`,
     body: `Now arriving ${formatTime(arrivalAt)}`,
   }),
   flightCancelled: ({ flightCode, originIata, arrivalAt }) => ({
