@@ -2,6 +2,7 @@ import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
 import { Asset } from 'expo-asset';
 import zxingReaderWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 import { createDeviceServices, type DeviceServices } from '../../src/adapters/deviceServices';
+import { createBrowserBanners } from './browserBanners';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFilePicker, browserFileSharing } from './browserFiles';
 
@@ -40,6 +41,7 @@ export function createBrowserServices(apiUrl: string): DeviceServices {
       },
     },
     secureStorage: deviceServices.keyValueStorage,
+    systemBanners: createBrowserBanners(),
     systemLinks: {
       ...deviceServices.systemLinks,
       openAppSettings: () =>

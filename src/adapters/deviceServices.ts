@@ -8,8 +8,10 @@ import { deviceFileSharing, type FileSharing } from './fileSharing';
 import { deviceKeyValueStorage, type KeyValueStorage } from './keyValueStorage';
 import { deviceLocalization, type Localization } from './localization';
 import { createDeviceNetworkStatus, type NetworkStatus } from './networkStatus';
+import { createSocketPushService, type PushService } from './pushService';
 import { createDeviceScanFeedback, type ScanFeedback } from './scanFeedback';
 import { deviceSecureStorage, type SecureStorage } from './secureStorage';
+import { deviceSystemBanners, type SystemBanners } from './systemBanners';
 import { deviceSystemLinks, type SystemLinks } from './systemLinks';
 
 /** Everything that the app needs from the phone. An entry point or a test supplies it. */
@@ -27,7 +29,9 @@ export interface DeviceServices {
   networkStatus: NetworkStatus;
   scanFeedback: ScanFeedback;
   secureStorage: SecureStorage;
+  systemBanners: SystemBanners;
   systemLinks: SystemLinks;
+  createPushService: (getSessionToken: () => string | null) => PushService;
 }
 
 export function createDeviceServices(apiUrl: string): DeviceServices {
@@ -45,6 +49,8 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     networkStatus: createDeviceNetworkStatus(apiUrl),
     scanFeedback: createDeviceScanFeedback(),
     secureStorage: deviceSecureStorage,
+    systemBanners: deviceSystemBanners,
     systemLinks: deviceSystemLinks,
+    createPushService: (getSessionToken) => createSocketPushService(apiUrl, getSessionToken),
   };
 }

@@ -10,6 +10,7 @@ import { createServerClock } from './offline/serverClock';
 import { createSyncService, type SyncService } from './offline/syncService';
 import { startSyncTriggers } from './offline/syncTriggers';
 import { createTaskCacheSync } from './offline/taskCacheSync';
+import { startLiveUpdates } from './push/liveUpdates';
 import type { ServiceDependencies } from './serviceDependencies';
 import { startAutoLock } from './session/autoLock';
 import { createPreferencesService, type PreferencesService } from './session/preferencesService';
@@ -78,6 +79,7 @@ export function createAppServices(device: DeviceServices): AppServices {
     startBackgroundWork() {
       const stopFunctions = [
         ...startSyncTriggers(dependencies, sync),
+        ...startLiveUpdates(dependencies, sync),
         startAutoLock(device.appLifecycle, session.lockSession),
         preferences.startLanguageReporting(),
         queue.cancelRetry,

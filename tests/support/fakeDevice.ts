@@ -1,5 +1,6 @@
 import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
 import appConfig from '../../app.json';
+import { createFakePushService } from '../../dev/fakePushService';
 import type { Cipher } from '../../src/adapters/cipher';
 import type { DeviceServices } from '../../src/adapters/deviceServices';
 
@@ -85,6 +86,8 @@ const doNothing = async () => undefined;
 
 /** One phone's adapters. To script or observe one, use `jest.spyOn` on its method. */
 export function createFakeDevice(apiUrl: string, httpTransport: DeviceServices['httpTransport']) {
+  const bannerPresses = createEventSource();
+  const pushService = createFakePushService();
   return {
     apiUrl,
     httpTransport,
@@ -99,6 +102,14 @@ export function createFakeDevice(apiUrl: string, httpTransport: DeviceServices['
     networkStatus: createEventSource(),
     scanFeedback: { playSignal: doNothing, keepScreenAwake: () => doNothing },
     secureStorage: createInMemoryStorage(),
+    createPushService: () => pushService,
+    systemBanners: {
+      requestPermission: doNothing,
+      showBanner: doNothing,
+      dismissBanners: doNothing,
+      onPress: bannerPresses.onChange,
+      pressBanner: bannerPresses.emit,
+    },
     systemLinks: { openAppSettings: doNothing, openUrl: doNothing },
   } satisfies DeviceServices;
 }

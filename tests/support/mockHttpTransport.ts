@@ -56,6 +56,7 @@ export function buildSessionResponses(
   return {
     'POST /auth/login': { token: 'test-token', staff, role: staff.role },
     'GET /sync/delta': buildDelta,
+    'GET /notifications/unread-count': { unreadCount: 0 },
     'GET /tasks': buildPage([]),
     ...Object.fromEntries(
       partitions.map(({ id, items }) => [`GET /sync/partitions/${id}`, { items }]),

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { MeetingDetail, TaskDetail, TaskSummary } from '../../src/api/generated/api';
+import type {
+  MeetingDetail,
+  Notification,
+  TaskDetail,
+  TaskSummary,
+} from '../../src/api/generated/api';
 import { TEST_NOW } from './builders';
 
 /** By default a pending task that is due at 15:00 on the day of `TEST_NOW`. */
@@ -50,6 +55,28 @@ export function buildMeeting(fields: Partial<MeetingDetail> = {}): MeetingDetail
     participantCount: 1,
     participantIds: [participant.id],
     participants: [participant],
+    ...fields,
+  };
+}
+
+/** By default an unread alert that flight XY207 is 40 minutes late. */
+export function buildNotification(fields: Partial<Notification> = {}): Notification {
+  return {
+    id: randomUUID(),
+    category: 'flight',
+    title: 'English title from the server',
+    body: 'English body from the server',
+    messageKey: 'flightLater',
+    messageParams: { flightCode: 'XY207', minuteCount: 40, arrivalAt: '2027-04-21T10:15:00.000Z' },
+    targetType: 'flight',
+    targetId: randomUUID(),
+    audienceTeamId: null,
+    audienceTeamName: null,
+    audienceStaffId: null,
+    senderId: null,
+    senderName: null,
+    createdAt: TEST_NOW,
+    isRead: false,
     ...fields,
   };
 }

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar, type TabDefinition } from '../../../src/components/domain/app/TabBar';
 import { countDelayedTasks } from '../../../src/domain/tasks';
+import { useUnreadCount } from '../../../src/hooks/useNotifications';
 import { useCachedTasks } from '../../../src/hooks/useTasks';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const delayedCount = countDelayedTasks(useCachedTasks().data ?? []);
+  const unreadCount = useUnreadCount();
   const tabs: TabDefinition[] = [
     { routeName: 'index', label: t('dashboard.title'), icon: 'grid-outline', selectedIcon: 'grid' },
     {
@@ -34,6 +36,7 @@ export default function TabsLayout(): ReactNode {
       label: t('settings.more'),
       icon: 'ellipsis-horizontal-circle-outline',
       selectedIcon: 'ellipsis-horizontal-circle',
+      badgeCount: unreadCount,
     },
   ];
   return (

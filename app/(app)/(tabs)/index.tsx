@@ -8,6 +8,7 @@ import { CalendarSheet } from '../../../src/components/domain/dashboard/Calendar
 import { DashboardSummary } from '../../../src/components/domain/dashboard/DashboardSummary';
 import { useFormatHijriDate } from '../../../src/components/domain/dashboard/useFormatHijriDate';
 import { FlightListItem } from '../../../src/components/domain/flights/FlightListItem';
+import { NotificationBell } from '../../../src/components/domain/notifications/NotificationBell';
 import { IconButton } from '../../../src/components/ui/IconButton';
 import { useDisclosure } from '../../../src/components/ui/useDisclosure';
 import { useDashboard, useWorkingDate } from '../../../src/hooks/useDashboard';
@@ -49,11 +50,14 @@ export default function DashboardScreen(): ReactNode {
         dashboard && formatHijriDate(dashboard.hijriDate),
       )}
       actions={
-        <IconButton
-          icon="calendar-outline"
-          label={t('dashboard.chooseDate')}
-          onPress={calendar.open}
-        />
+        <>
+          <IconButton
+            icon="calendar-outline"
+            label={t('dashboard.chooseDate')}
+            onPress={calendar.open}
+          />
+          <NotificationBell />
+        </>
       }
       source={source}
     >

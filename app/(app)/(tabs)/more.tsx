@@ -7,6 +7,7 @@ import { IconTile } from '../../../src/components/ui/IconTile';
 import { ListItem } from '../../../src/components/ui/ListItem';
 import { RowGroup } from '../../../src/components/ui/RowGroup';
 import { SectionTitle } from '../../../src/components/ui/SectionTitle';
+import { useUnreadCount } from '../../../src/hooks/useNotifications';
 import { usePendingOps } from '../../../src/hooks/usePendingOps';
 import { useCurrentStaff, useHasRole } from '../../../src/hooks/useSession';
 import { useFormatters } from '../../../src/i18n/useFormatters';
@@ -17,6 +18,7 @@ export default function MoreScreen(): ReactNode {
   const staff = useCurrentStaff();
   const isAdmin = useHasRole('admin');
   const { waitingOps, otherOwnersOps, unreadableOpIds } = usePendingOps();
+  const unreadCount = useUnreadCount();
   return (
     <AppScreen isTabScreen title={t('settings.more')}>
       <RowGroup>
@@ -34,6 +36,13 @@ export default function MoreScreen(): ReactNode {
           icon="bed-outline"
           title={t('housing.title')}
           onPress={() => router.navigate('/housing')}
+        />
+        <ListItem
+          icon="notifications-outline"
+          title={t('notifications.title')}
+          trailing={<CountBadge count={unreadCount} />}
+          hasChevron
+          onPress={() => router.navigate('/notifications')}
         />
         <ListItem
           icon="cloud-upload-outline"

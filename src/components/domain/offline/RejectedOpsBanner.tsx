@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePendingOps } from '../../../hooks/usePendingOps';
 import { WaitingChangesLink } from './WaitingChangesLink';
 
-const PATHS_THAT_LIST_REJECTED_OPS = ['/waiting-changes'];
+const PATHS_THAT_LIST_REJECTED_OPS = ['/waiting-changes', '/notifications'];
 
 /** The screen confirmed these changes when they were queued, so their rejection stays in view until dismissed. */
 export function RejectedOpsBanner(): ReactNode {

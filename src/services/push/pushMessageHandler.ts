@@ -1,0 +1,53 @@
+import type { QueryKey } from '@tanstack/react-query';
+import type { PushedNotification } from '../../../server/src/rules/liveMessages';
+import type { PushMessage } from '../../adapters/pushService';
+import { QUERY_SCOPES } from '../../api/queryScopes';
+import { selectActiveStaff } from '../../stores/sessionStore';
+import { coalesceCalls } from '../offline/coalesceCalls';
+import type { SyncService } from '../offline/syncService';
+import type { ServiceDependencies } from '../serviceDependencies';
+import { buildBanner } from './buildBanner';
+
+/** Returns the handler that shows a message's banner and refreshes the data that it concerns. */
+export function createPushMessageHandler(
+  { device, queryClient, stores }: ServiceDependencies,
+  sync: SyncService,
+): (message: PushMessage) => void {
+  // Coalesced, so that a burst of messages costs two requests and not one each.
+  const createRefetch = (queryKey: QueryKey): (() => Promise<void>) =>
+    coalesceCalls(() => queryClient.invalidateQueries({ queryKey }));
+  const refetchTasks = createRefetch([QUERY_SCOPES.tasks]);
+  const refetchMeetings = createRefetch([QUERY_SCOPES.meetings]);
+  const refetchAllQueries = createRefetch([]);
+
+  function refreshEverything(): void {
+    void refetchAllQueries();
+    if (stores.connection.getState().isForeground) void sync.synchronize();
+  }
+
+  function showBanner(notification: PushedNotification): void {
+    const banner = buildBanner(notification, stores.preferences.getState().language);
+    // The list shows the notification even if the system refuses the banner.
+    device.systemBanners.showBanner(banner).catch(() => undefined);
+  }
+
+  return (message) => {
+    const staffId = selectActiveStaff(stores.session.getState())?.id;
+    if (!staffId) return;
+    switch (message.type) {
+      case 'notification':
+        if (message.notification.senderId !== staffId) showBanner(message.notification);
+        refreshEverything();
+        break;
+      case 'catchUp':
+        refreshEverything();
+        break;
+      case 'tasksChanged':
+        void refetchTasks();
+        if (message.assigneeIds.includes(staffId)) void sync.refreshCaches();
+        break;
+      case 'meetingsChanged':
+        void refetchMeetings();
+    }
+  };
+}
