@@ -5,6 +5,9 @@ import {
   type LiveSocketEvents,
 } from '../../server/src/rules/liveMessages';
 
+/** socket.io waits this long, 20 s by default, to retry a connection that closed before its handshake. */
+const CONNECT_TIMEOUT_MS = 8000;
+
 /** `catchUp` comes from the adapter: messages may have been missed, or the sign-in revoked. */
 export type PushMessage = LiveMessage | { type: 'catchUp' };
 
@@ -42,6 +45,7 @@ export function createSocketPushService(
         path: LIVE_SOCKET_PATH,
         transports: ['websocket'],
         auth: { token: getSessionToken() },
+        timeout: CONNECT_TIMEOUT_MS,
         forceNew: true,
       });
       socket.on('message', dispatchMessage);

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query
 import { useMemo } from 'react';
 import type { Api } from '../api/client';
 import { hasErrorCode } from '../api/errors';
-import { requestAllPages, type Page } from '../api/pagination';
+import type { Page } from '../api/pagination';
 import { REFRESH_INTERVAL_MS } from '../services/offline/syncTriggers';
 import { useAppServices } from './useAppServices';
 import { useIsScreenActive } from './useIsScreenActive';

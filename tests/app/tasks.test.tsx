@@ -67,6 +67,26 @@ test('a delayed task resumed offline is in progress and overdue', async () => {
   expect(listStatusButtons()).toEqual(['Mark done', 'Suspend']);
 });
 
+test('a response that was requested before a status change does not revert it', async () => {
+  const cachedTask = buildTask({ assigneeId: staff.id });
+  let serverTask = cachedTask;
+  const slowResponse = Promise.withResolvers();
+  const path = `/tasks/${cachedTask.id}`;
+  await renderScreen(path, {
+    staff,
+    responses: {
+      'GET /tasks': buildPage([cachedTask]),
+      [`GET ${path}`]: jest.fn(() => serverTask).mockReturnValueOnce(slowResponse.promise),
+      [`POST ${path}/status`]: ({ body }) => (serverTask = { ...cachedTask, ...body }),
+    },
+  });
+  await pressButton('Start task');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  slowResponse.resolve(cachedTask);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(listStatusButtons()).toEqual(['Mark done', 'Suspend']);
+});
+
 test('offline, a cached task past its due time is delayed and counted on the tab', async () => {
   await renderTaskList([buildTask({ dueAt: '2027-04-21T07:00:00Z' })], { isOffline: true });
   expect(await screen.findByText('Delayed')).toBeOnTheScreen();

@@ -7,6 +7,7 @@ import {
   writePendingOp,
 } from '../../persistence/pendingOpStorage';
 import { selectActiveStaff } from '../../stores/sessionStore';
+import { restartQueries } from '../restartQueries';
 import type { ServiceDependencies } from '../serviceDependencies';
 import { coalesceCalls } from './coalesceCalls';
 import { sendPendingOp } from './sendPendingOp';
@@ -55,7 +56,7 @@ export function createPendingOpQueue(dependencies: ServiceDependencies): Pending
   function refetchAffectedQueries(op: PendingOp): void {
     // A status change also moves its task within lists and between counts.
     const keyPart = op.kind === 'changeTaskStatus' ? QUERY_SCOPES.tasks : op.recordId;
-    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(keyPart) });
+    void restartQueries(queryClient, { predicate: ({ queryKey }) => queryKey.includes(keyPart) });
   }
 
   async function sendWaitingOps(): Promise<void> {

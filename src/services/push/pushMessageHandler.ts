@@ -5,6 +5,7 @@ import { QUERY_SCOPES } from '../../api/queryScopes';
 import { selectActiveStaff } from '../../stores/sessionStore';
 import { coalesceCalls } from '../offline/coalesceCalls';
 import type { SyncService } from '../offline/syncService';
+import { restartQueries } from '../restartQueries';
 import type { ServiceDependencies } from '../serviceDependencies';
 import { buildBanner } from './buildBanner';
 
@@ -15,7 +16,7 @@ export function createPushMessageHandler(
 ): (message: PushMessage) => void {
   // Coalesced, so that a burst of messages costs two requests and not one each.
   const createRefetch = (queryKey: QueryKey): (() => Promise<void>) =>
-    coalesceCalls(() => queryClient.invalidateQueries({ queryKey }));
+    coalesceCalls(() => restartQueries(queryClient, { queryKey }));
   const refetchTasks = createRefetch([QUERY_SCOPES.tasks]);
   const refetchMeetings = createRefetch([QUERY_SCOPES.meetings]);
   const refetchAllQueries = createRefetch([]);

@@ -32,15 +32,15 @@ const newestFirstOrder: SortOrder<Notification> = {
 /** A notice goes to its audience and its sender; anything else to its audience without its sender. */
 export function filterVisibleTo({ id, teamId }: Actor): SQL | undefined {
   const { audienceStaffId, audienceTeamId, messageKey, senderId } = notifications;
-  const isInAudience = or(
+  const isNotice = isNull(messageKey);
+  // One flat OR, each branch of which has its own index.
+  const concernsActor = or(
     and(isNull(audienceTeamId), isNull(audienceStaffId)),
     eq(audienceStaffId, id),
     teamId ? eq(audienceTeamId, teamId) : undefined,
+    and(isNotice, eq(senderId, id)),
   );
-  return or(
-    and(isInAudience, sql`${senderId} is distinct from ${id}`),
-    and(isNull(messageKey), eq(senderId, id)),
-  );
+  return and(concernsActor, or(isNotice, sql`${senderId} is distinct from ${id}`));
 }
 
 export function matchReadsOf({ id }: Actor): SQL | undefined {

@@ -1,0 +1,13 @@
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
+
+/**
+ * Refetches queries with requests that begin after this call. Invalidation alone would keep a
+ * first load that is in flight, whose response can predate the change.
+ */
+export async function restartQueries(
+  queryClient: QueryClient,
+  filters: QueryFilters,
+): Promise<void> {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
