@@ -11,8 +11,8 @@ export interface RoomConstraints {
 
 export interface OccupantAttributes {
   gender: Gender;
-  groupName: string | null;
-  familyCode: string | null;
+  readonly groupName: string | null;
+  readonly familyCode: string | null;
 }
 
 /** `findRoomRefusal` or `findPlanRefusal`. */
@@ -22,17 +22,33 @@ export type EligibilityRule = (
   pilgrim: OccupantAttributes,
 ) => PlanRefusalCode | null;
 
-function areEqualAndNotEmpty(first: string | null, second: string | null): boolean {
-  const firstKey = toComparisonKey(first);
-  return firstKey !== null && firstKey === toComparisonKey(second);
+interface OccupantKeys {
+  groupKey: string | null;
+  /** Unique across groups; null without both a group and a family code. */
+  familyKey: string | null;
+}
+
+// A plan compares each pilgrim with thousands of occupants, and normalization would dominate it.
+const keysByOccupant = new WeakMap<OccupantAttributes, OccupantKeys>();
+
+export function getOccupantKeys(occupant: OccupantAttributes): OccupantKeys {
+  const cachedKeys = keysByOccupant.get(occupant);
+  if (cachedKeys) return cachedKeys;
+  const groupKey = toComparisonKey(occupant.groupName);
+  const codeKey = toComparisonKey(occupant.familyCode);
+  const keys = { groupKey, familyKey: groupKey && codeKey && JSON.stringify([groupKey, codeKey]) };
+  keysByOccupant.set(occupant, keys);
+  return keys;
 }
 
 export function isSameGroup(first: OccupantAttributes, second: OccupantAttributes): boolean {
-  return areEqualAndNotEmpty(first.groupName, second.groupName);
+  const { groupKey } = getOccupantKeys(first);
+  return groupKey !== null && groupKey === getOccupantKeys(second).groupKey;
 }
 
 export function isSameFamily(first: OccupantAttributes, second: OccupantAttributes): boolean {
-  return isSameGroup(first, second) && areEqualAndNotEmpty(first.familyCode, second.familyCode);
+  const { familyKey } = getOccupantKeys(first);
+  return familyKey !== null && familyKey === getOccupantKeys(second).familyKey;
 }
 
 /** Returns why `pilgrim` cannot join `occupants` in `room`, or null if the check-in is allowed. */

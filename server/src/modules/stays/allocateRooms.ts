@@ -1,11 +1,11 @@
 import {
   findPlanRefusal,
-  findRoomRefusal,
+  getOccupantKeys,
   isSameFamily,
+  isSameGroup,
   type OccupantAttributes,
   type RoomConstraints,
 } from '../../rules/roomEligibility.ts';
-import { toComparisonKey } from '../../rules/text.ts';
 
 interface AllocationPilgrim extends OccupantAttributes {
   pilgrimId: string;
@@ -18,41 +18,18 @@ interface AllocationRoom extends RoomConstraints {
   occupants: readonly OccupantAttributes[];
 }
 
-/** A working copy of a room. `groupKeys` saves normalizing its occupants' group names per pilgrim. */
+/** A working copy of a room, to which the plan adds occupants. */
 interface RoomState extends AllocationRoom {
   occupants: OccupantAttributes[];
-  groupKeys: Set<string | null>;
-}
-
-function createRoomState(room: AllocationRoom): RoomState {
-  const groupKeys = new Set(room.occupants.map(({ groupName }) => toComparisonKey(groupName)));
-  return { ...room, occupants: [...room.occupants], groupKeys };
 }
 
 /** Returns the families of two or more, largest first. */
 function listFamilies(pilgrims: readonly AllocationPilgrim[]): AllocationPilgrim[][] {
-  const membersByFamilyKey = Map.groupBy(pilgrims, ({ groupName, familyCode }) => {
-    const keys = [toComparisonKey(groupName), toComparisonKey(familyCode)];
-    return keys.includes(null) ? null : JSON.stringify(keys);
-  });
+  const membersByFamilyKey = Map.groupBy(pilgrims, (pilgrim) => getOccupantKeys(pilgrim).familyKey);
   membersByFamilyKey.delete(null);
   return [...membersByFamilyKey.values()]
     .filter((members) => members.length > 1)
     .sort((first, second) => second.length - first.length);
-}
-
-/** Drops the rooms that refuse all of `pilgrims`, so that they are not tested once per pilgrim. */
-function listUsableRooms(
-  rooms: readonly AllocationRoom[],
-  pilgrims: readonly AllocationPilgrim[],
-): AllocationRoom[] {
-  const samplesByKind = new Map(
-    pilgrims.map((pilgrim) => [JSON.stringify([pilgrim.gender, pilgrim.groupName]), pilgrim]),
-  );
-  const samples = [...samplesByKind.values()];
-  return rooms.filter((room) =>
-    samples.some((pilgrim) => !findRoomRefusal(room, room.occupants, pilgrim)),
-  );
 }
 
 function canHoldFamily(room: RoomState, family: AllocationPilgrim[]): boolean {
@@ -76,10 +53,9 @@ function findFamilyRoom(
 /** Prefers a relative's room, then the group's. Empty family rooms come last: either gender can use them. */
 function findPilgrimRoom(rooms: RoomState[], pilgrim: AllocationPilgrim): RoomState | undefined {
   const isEligible = (room: RoomState): boolean => !findPlanRefusal(room, room.occupants, pilgrim);
-  const groupKey = toComparisonKey(pilgrim.groupName);
-  const groupRooms = groupKey
-    ? rooms.filter((room) => room.groupKeys.has(groupKey) && isEligible(room))
-    : [];
+  const groupRooms = rooms.filter(
+    (room) => room.occupants.some((occupant) => isSameGroup(occupant, pilgrim)) && isEligible(room),
+  );
   return (
     groupRooms.find((room) => room.occupants.some((occupant) => isSameFamily(occupant, pilgrim))) ??
     groupRooms[0] ??
@@ -96,13 +72,14 @@ export function allocateRooms(
   pilgrims: readonly AllocationPilgrim[],
   rooms: readonly AllocationRoom[],
 ): Map<string, string> {
-  const roomStates = listUsableRooms(rooms, pilgrims).map(createRoomState);
+  const roomStates = rooms
+    .filter((room) => room.occupants.length < room.capacity)
+    .map((room) => ({ ...room, occupants: [...room.occupants] }));
   const roomIdsByPilgrimId = new Map<string, string>();
 
   function assignRoom(pilgrim: AllocationPilgrim, room: RoomState | undefined): void {
     if (!room) return;
     room.occupants.push(pilgrim);
-    room.groupKeys.add(toComparisonKey(pilgrim.groupName));
     roomIdsByPilgrimId.set(pilgrim.pilgrimId, room.id);
   }
 
