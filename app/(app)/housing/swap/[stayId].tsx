@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Room } from '../../../../src/api/generated/api';
 import { AppScreen } from '../../../../src/components/domain/common/AppScreen';
 import { DataList } from '../../../../src/components/domain/common/DataList';
 import { navigateBack } from '../../../../src/components/domain/common/navigation';
@@ -10,11 +12,28 @@ import { AppText } from '../../../../src/components/ui/AppText';
 import { ChoiceRow } from '../../../../src/components/ui/ChoiceRow';
 import { EmptyPlaceholder } from '../../../../src/components/ui/EmptyPlaceholder';
 import { SearchField } from '../../../../src/components/ui/SearchField';
-import { listHotelGuests, listSwapCandidates } from '../../../../src/domain/hotelOccupancy';
+import {
+  listHotelGuests,
+  listSwapCandidates,
+  type HotelGuest,
+} from '../../../../src/domain/hotelOccupancy';
 import { useHotelRooms, useSwapStays } from '../../../../src/hooks/useHousing';
 import { useRunAction } from '../../../../src/hooks/useRunAction';
 import { useSearchText } from '../../../../src/hooks/useSearchText';
-import { joinLines, useFormatters } from '../../../../src/i18n/useFormatters';
+import { useFormatters } from '../../../../src/i18n/useFormatters';
+import { layout } from '../../../../src/theme/layout';
+
+function SwapMove({ guest, room }: { guest: HotelGuest; room: Room }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.spreadRow}>
+      <AppText color="textMuted" style={layout.shrink}>
+        {guest.fullName}
+      </AppText>
+      <AppText variant="bodyBold">{t('housing.swap.toRoom', { number: room.number })}</AppText>
+    </View>
+  );
+}
 
 /** Exchanges a pilgrim's room with that of another guest of the hotel. */
 export default function SwapRoomsScreen(): ReactNode {
@@ -52,17 +71,13 @@ export default function SwapRoomsScreen(): ReactNode {
     <AppScreen
       isScrollable={false}
       title={title}
-      subtitle={joinDetails(guest.fullName, t('housing.roomTitle', { number: guest.room.number }))}
+      subtitle={joinDetails(t('housing.roomTitle', { number: guest.room.number }), guest.fullName)}
       source={source}
       footer={
         partner && (
           <>
-            <AppText color="textMuted">
-              {joinLines(
-                t('housing.swap.movesTo', { name: guest.fullName, number: partner.room.number }),
-                t('housing.swap.movesTo', { name: partner.fullName, number: guest.room.number }),
-              )}
-            </AppText>
+            <SwapMove guest={guest} room={partner.room} />
+            <SwapMove guest={partner} room={guest.room} />
             <AppButton
               label={t('housing.swap.confirm')}
               onPress={() => confirmSwap(partner.stayId)}

@@ -58,7 +58,7 @@ export function AwaitingRoomList({
     <>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <SearchField label={t('pilgrims.search')} {...fieldProps} />
+          <SearchField label={t('common.search')} {...fieldProps} />
         </View>
         <AppButton
           variant="secondary"
