@@ -151,7 +151,7 @@ test('applies columnMappings and valueMappings', async ({ admin }) => {
   expect(await listPilgrims(admin)).toMatchObject([SAVED_AHMAD]);
 });
 
-test.for(['1950', '14/03/1950', '1950-03-14', '14 Maret 1950', '19500314', '18336'])(
+test.for(['1950', '1,950', '14/03/1950', '1950-03-14', '14 Maret 1950', '19500314', '18336'])(
   'keeps only the year of birth date %s',
   async (birthDate, { admin }) => {
     await importRows(admin, [

@@ -25,7 +25,7 @@ export default function AdminFlightsScreen(): ReactNode {
     fromDate: showsPastFlights ? undefined : today,
   });
   const importAction: IconAction = {
-    icon: 'document-attach-outline',
+    icon: 'cloud-upload-outline',
     label: t('imports.flights.title'),
     onPress: () => router.navigate('/admin/flights/import'),
   };

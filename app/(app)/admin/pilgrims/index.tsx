@@ -17,7 +17,7 @@ export default function AdminPilgrimsScreen(): ReactNode {
   const searchText = useSearchText();
   const pilgrims = usePilgrimList({ search: searchText.search });
   const importAction: IconAction = {
-    icon: 'document-attach-outline',
+    icon: 'cloud-upload-outline',
     label: t('imports.pilgrims.title'),
     onPress: () => router.navigate('/admin/pilgrims/import'),
   };

@@ -41,7 +41,12 @@ export function ImportFooter({ fileImport }: { fileImport: FileImport }): ReactN
   return (
     <>
       {activity && <ProgressBar progress={uploadProgress} />}
-      <AppText aria-live="polite" variant="caption" color="textMuted" align="center">
+      <AppText
+        aria-live="polite"
+        variant={hasUnansweredMatch ? 'captionBold' : 'caption'}
+        color={hasUnansweredMatch ? 'warning' : 'textMuted'}
+        align="center"
+      >
         {describeState()}
       </AppText>
       <AppButton

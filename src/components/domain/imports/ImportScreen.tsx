@@ -38,7 +38,7 @@ export function ImportScreen({ kind }: { kind: ImportKind }): ReactNode {
         <>
           {refusal !== null && <InlineAlert tone="danger" title={describeError(refusal)} />}
           <AppButton
-            icon="document-attach-outline"
+            icon="folder-open-outline"
             label={t('imports.chooseFile')}
             onPress={chooseFile}
           />

@@ -101,7 +101,7 @@ export function ImportSettingsCard({ fileImport }: { fileImport: FileImport }): 
             label: t(`imports.encodingName.${value}`),
           }))}
           value={settings.encoding}
-          onChange={(encoding) => updateSettings({ ...DEFAULT_IMPORT_SETTINGS, encoding })}
+          onChange={(encoding) => updateSettings({ encoding })}
         />
       )}
     </RowGroup>

@@ -42,7 +42,7 @@ export interface ImportText {
 /** Puts an import's fields, values and issues into the user's language. */
 export function useImportText(): ImportText {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, joinDetails } = useFormatters();
   const { genders, nationalities, flightStatuses } = useEnumOptions();
   const optionsByField: Partial<Record<ImportField, Option[]>> = {
     gender: genders,
@@ -54,6 +54,11 @@ export function useImportText(): ImportText {
   function formatValue(field: ImportField, value: string): string {
     if (value === '') return t('imports.emptyValue');
     if (field === 'needsWheelchair') return t(value === 'yes' ? 'imports.yes' : 'imports.no');
+    if (field === 'flightCode') {
+      // The server names a flight as `XY412 2027-04-21`.
+      const [flightCode, date] = value.split(' ');
+      return joinDetails(flightCode, date && formatDate(date, 'shortDate'));
+    }
     if (field === 'arrivalDate') return formatDate(value, 'fullDate');
     if (field === 'scheduledArrival' || field === 'estimatedArrival') {
       return t('common.dayAndTime', {

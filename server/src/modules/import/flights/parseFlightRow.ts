@@ -9,14 +9,13 @@ import { DAY_MS, HOUR_MS, OPERATIONAL_UTC_OFFSET_MS } from '../../../rules/opera
 import type { FlightInput } from '../../flights/schemas.ts';
 import type { ImportField } from '../schemas.ts';
 import statusSynonyms from '../synonyms/flightStatuses.json' with { type: 'json' };
-import { createSynonymLookup } from '../table/cells.ts';
+import { createSynonymLookup, stripNumberFormat } from '../table/cells.ts';
 import type { DateReader, DateTimeParts } from '../table/dates.ts';
 import type { TableRow } from '../table/tableRow.ts';
 import type { ValueResolver } from '../table/valueResolver.ts';
 
 const UTC_HEADER = /\b(UTC|GMT|Z|Zulu)\b(?!\s?[+-])/i;
 const BRACKETED_AIRPORT_CODE = /\(([A-Z]{3})\)/;
-const THOUSANDS_SEPARATOR = /[,.\s٬](?=\d{3}$)/;
 /** An estimate without a date lies in the 24 hours that start this long before the schedule. */
 const MAX_EARLY_ARRIVAL_MS = 6 * HOUR_MS;
 
@@ -44,10 +43,7 @@ function readAirport(row: TableRow, field: ImportField): string | undefined {
 }
 
 function readExpectedCount(row: TableRow): number | undefined {
-  const digits = row
-    .getCell('expectedCount')
-    .replace(/[.,]0{1,2}$/, '')
-    .replace(THOUSANDS_SEPARATOR, '');
+  const digits = stripNumberFormat(row.getCell('expectedCount'));
   if (digits === '') return undefined;
   return /^\d+$/.test(digits) && Number(digits) <= MAX_FLIGHT_EXPECTED_COUNT
     ? Number(digits)

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH, MIN_YEAR } from '../../../rules/limits.ts';
 import { getOperationalDate } from '../../../rules/operationalDay.ts';
 import { toFlightKey, type StoredFlight } from '../flights/flightKey.ts';
 import type { ImportField } from '../schemas.ts';
-import { hasEncodingDamage, type FindValue } from '../table/cells.ts';
+import { hasEncodingDamage, stripNumberFormat, type FindValue } from '../table/cells.ts';
 import { parseExcelSerial, type DateReader } from '../table/dates.ts';
 import type { TableRow } from '../table/tableRow.ts';
 import type { ValueResolver } from '../table/valueResolver.ts';
@@ -78,7 +78,7 @@ function readNationality(
 }
 
 function readBirthYear(row: TableRow, today: string): number | undefined {
-  const text = row.getCell('birthYear');
+  const text = stripNumberFormat(row.getCell('birthYear'));
   if (text === '') return undefined;
   const dateText = parseExcelSerial(text)?.date ?? text;
   const year = Number(/(?<!\d)\d{4}(?!\d)|^\d{4}(?=(0\d|1[0-2])[0-3]\d$)/.exec(dateText)?.[0]);

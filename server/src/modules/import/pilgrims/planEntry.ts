@@ -58,7 +58,10 @@ export function planEntry(
   return {
     row: entry.row,
     values,
-    summary: summarizeValues(SUMMARY_FIELDS, values),
+    summary: summarizeValues(
+      entry.row.hasColumn('flightCode') ? [...SUMMARY_FIELDS, 'flightCode'] : SUMMARY_FIELDS,
+      { flightCode: flightKey, ...values },
+    ),
     storedId: stored?.id,
     changes,
   };

@@ -47,20 +47,21 @@ function hasOtherNameAndDocument(first: Trip, second: Trip): boolean {
 
 /** Finds trips by identifier in constant time. */
 export class TripIndex<TTrip extends Trip> {
-  readonly #tripsByIdentifier = new Map<string, TTrip[]>();
+  readonly #holdersByField: Record<IdentifierField, Map<string, TTrip[]>> = {
+    passportNo: new Map(),
+    nationalId: new Map(),
+    cardCode: new Map(),
+  };
 
   addTrip(trip: TTrip): void {
     for (const field of IDENTIFIER_FIELDS) {
-      if (trip[field])
-        this.#tripsByIdentifier.set(`${field}:${trip[field]}`, [
-          ...this.listHolders(field, trip[field]),
-          trip,
-        ]);
+      const value = trip[field];
+      if (value) this.#holdersByField[field].set(value, [...this.listHolders(field, value), trip]);
     }
   }
 
   listHolders(field: IdentifierField, value: string | null | undefined): TTrip[] {
-    return (value && this.#tripsByIdentifier.get(`${field}:${value}`)) || [];
+    return (value && this.#holdersByField[field].get(value)) || [];
   }
 
   /** Of several trips that every identifier agrees on, prefers the same flight, then the nearest. */

@@ -35,6 +35,11 @@ export function toMatchKey(text: string): string {
     .replace(ARABIC_LETTER_VARIANT, (letter) => ARABIC_LETTER_VARIANTS[letter] ?? letter);
 }
 
+/** Undoes a spreadsheet's number format on a whole number below a million: `1,950.00` is `1950`. */
+export function stripNumberFormat(text: string): string {
+  return text.replace(/^(\d{1,3})(?:[,. ٬]?(\d{3}))?(?:[.,]0{1,2})?$/, '$1$2');
+}
+
 /** True for text that was decoded, or saved, with an encoding that lacks its letters. */
 export function hasEncodingDamage(text: string): boolean {
   return text.includes('\uFFFD') || /^\?[?\s]*$/.test(text);
