@@ -64,3 +64,14 @@ test('files that need an answer', async ({ phone, admin, captureScreen }) => {
     await captureScreen(`import-5-${name}`);
   }
 });
+
+test('import in progress and offline', async ({ phone, admin, captureScreen }) => {
+  await phone.signIn(admin);
+  await phone.launch('/admin/pilgrims/import');
+  const { promise: heldRoute, resolve: holdRoute } = Promise.withResolvers();
+  await phone.page.route(`${admin.baseUrl}/pilgrims/import`, holdRoute);
+  await chooseImportFile(phone, 'template-450.csv');
+  await captureScreen('import-6-checking', { isLoading: true });
+  await (await heldRoute).abort();
+  await captureScreen('import-6-offline');
+});

@@ -96,3 +96,9 @@ test('an update keeps the fields that the file lacks', async ({ admin }) => {
     { scheduledArrival: '2027-04-21T11:30:00.000Z', status: 'active', expectedCount: 400 },
   ]);
 });
+
+test('an imported delay of 40 minutes creates one flight notification', async ({ admin }) => {
+  await importSchedule(admin, [HEADER, buildRow('2027-04-21', '14:30')]);
+  await importSchedule(admin, [HEADER, buildRow('2027-04-21', '14:30', '15:10')]);
+  expect((await admin.get('/notifications')).body.items).toMatchObject([{ category: 'flight' }]);
+});

@@ -5,7 +5,7 @@ import { RESOURCE_ICONS } from '../../../../src/components/domain/admin/resource
 import { ListItem } from '../../../../src/components/ui/ListItem';
 import { useGuideList } from '../../../../src/hooks/useAdminRecords';
 import { useSearchText } from '../../../../src/hooks/useSearchText';
-import { useFormatters } from '../../../../src/i18n/useFormatters';
+import { joinLines, useFormatters } from '../../../../src/i18n/useFormatters';
 
 export default function AdminGuidesScreen(): ReactNode {
   const { formatDate, joinDetails } = useFormatters();
@@ -21,7 +21,7 @@ export default function AdminGuidesScreen(): ReactNode {
         <ListItem
           icon={RESOURCE_ICONS.guides}
           title={guide.name}
-          subtitle={joinDetails(formatDate(guide.onDutyDate, 'fullDate'), guide.phone)}
+          subtitle={joinLines(formatDate(guide.onDutyDate, 'fullDate'), joinDetails(guide.phone))}
           onPress={() => router.navigate(`/admin/guides/${guide.id}`)}
         />
       )}

@@ -14,8 +14,6 @@ interface AdminListScreenProps<TRecord> extends Pick<
   'source' | 'renderItem' | 'sections' | 'header' | 'itemLayout'
 > {
   resource: AdminResource;
-  /** The resource's name by default. */
-  title?: string;
   subtitle?: string;
   searchText: ReturnType<typeof useSearchText>;
   onAdd: () => void;
@@ -28,7 +26,6 @@ interface AdminListScreenProps<TRecord> extends Pick<
 /** A searchable, paged list of one resource with its add button. */
 export function AdminListScreen<TRecord extends { id: string }>({
   resource,
-  title,
   subtitle,
   searchText,
   onAdd,
@@ -41,7 +38,7 @@ export function AdminListScreen<TRecord extends { id: string }>({
   return (
     <AppScreen
       isScrollable={false}
-      title={title ?? t(`admin.${resource}.title`)}
+      title={t(`admin.${resource}.title`)}
       subtitle={subtitle}
       source={listProps.source}
       actions={

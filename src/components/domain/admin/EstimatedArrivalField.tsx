@@ -6,7 +6,7 @@ import { layout } from '../../../theme/layout';
 import { AppButton } from '../../ui/AppButton';
 import { DateTimeField } from '../forms/DateTimeField';
 
-const DELAY_STEPS_MINUTES = [15, 30, 60];
+const DELAY_STEPS_MINUTES = [15, 30];
 
 interface EstimatedArrivalFieldProps {
   scheduledArrival: Date | null;

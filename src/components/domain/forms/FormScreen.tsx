@@ -1,17 +1,15 @@
-import { usePreventRemove } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AppForm } from '../../../hooks/useAppForm';
-import { useCurrentStaff } from '../../../hooks/useSession';
 import { spacing } from '../../../theme/tokens';
 import { AppButton } from '../../ui/AppButton';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { useShowToast } from '../../ui/Toast';
 import { AppScreen, type AppScreenProps } from '../common/AppScreen';
 import { navigateBack } from '../common/navigation';
+import { useDiscardGuard } from '../common/useDiscardGuard';
 import { DeleteRecordButton, type RecordDeletion } from './DeleteRecordButton';
 
 interface FormScreenProps<TValues extends FieldValues, TOutput> extends Omit<
@@ -39,28 +37,16 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
 }: FormScreenProps<TValues, TOutput>): ReactNode {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const isSignedIn = useCurrentStaff() !== null;
-  const [isLeaving, setIsLeaving] = useState(false);
-  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
-  const allowRemoval = usePreventRemove(
-    form.isDirty && isSignedIn && !isLeaving,
-    setBlockedNavigation,
-  );
+  const { discardDialog, releaseGuard } = useDiscardGuard(form.isDirty);
 
   function leaveScreen(toastMessage: string, navigate: () => void): void {
     showToast(toastMessage);
-    setIsLeaving(true);
-    allowRemoval();
+    releaseGuard();
     navigate();
   }
 
   async function submitAndLeave(): Promise<void> {
     if (await form.submit()) leaveScreen(successMessage ?? t('common.saved'), onSaved);
-  }
-
-  function discardEdits(): void {
-    setIsLeaving(true);
-    blockedNavigation?.repeat();
   }
 
   return (
@@ -82,17 +68,7 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
           />
         )}
       </View>
-      {blockedNavigation && (
-        <ConfirmDialog
-          title={t('common.discardTitle')}
-          message={t('common.discardMessage')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
-          isDestructive
-          onConfirm={discardEdits}
-          onClose={() => setBlockedNavigation(null)}
-        />
-      )}
+      {discardDialog}
     </AppScreen>
   );
 }

@@ -25,13 +25,9 @@ export default function AdminRoomsScreen(): ReactNode {
   return (
     <AdminListScreen
       resource="rooms"
-      title={hotel?.name}
+
       subtitle={
-        hotel &&
-        joinDetails(
-          t(`housing.cityName.${hotel.city}`),
-          t('housing.roomCount', { count: hotel.roomCount }),
-        )
+        hotel && joinDetails(hotel.name, t('housing.roomCount', { count: hotel.roomCount }))
       }
       source={rooms}
       searchText={searchText}

@@ -7,6 +7,7 @@ import { getOperationalDate } from '../../../rules/operationalDay.ts';
 import type { ServiceContext } from '../../../runtime.ts';
 import type { FlightInput } from '../../flights/schemas.ts';
 import { buildFlightRow } from '../../flights/service.ts';
+import { syncFlights } from '../../flights/sync.ts';
 import { insertRows, updateRows } from '../bulkWrite.ts';
 import {
   buildImportPlan,
@@ -147,5 +148,6 @@ export async function importFlights(
     flights,
     plan.updated.map(({ storedId, values }) => ({ id: storedId, ...values })),
   );
+  await syncFlights(context);
   return result;
 }
