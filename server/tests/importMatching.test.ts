@@ -185,3 +185,9 @@ test('an idempotency key stores the counts and no personal data', async ({ admin
   expect(rows).toMatchObject([{ saved_result: { value: { createdCount: 1 } } }]);
   expect(JSON.stringify(rows)).not.toMatch(/Ahmad|X1000001/);
 });
+
+test('saves every row of a file that spans several write batches', async ({ admin }) => {
+  const rows = buildManifestRows(2001);
+  await importRows(admin, rows);
+  expect(await importRows(admin, rows)).toMatchObject({ createdCount: 0, unchangedCount: 2001 });
+});

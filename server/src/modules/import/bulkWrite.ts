@@ -1,7 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database.ts';
+
+const BATCH_SIZE = 1000;
 
 /** Binds all of `rows` as one JSON parameter. The first row's keys select the columns. */
 function buildRecordset(
@@ -50,4 +53,21 @@ export async function updateRows<TTable extends PgTable>(
   await db.execute(
     sql`update ${table} set (${targetColumns}) = row(${sourceColumns}) from ${source} where ${table}.id = source.id`,
   );
+}
+
+/** Builds each batch while the database writes the previous one; other requests run in between. */
+export async function writeInBatches<TItem, TRow>(
+  items: TItem[],
+  buildRow: (item: TItem) => TRow,
+  writeRows: (rows: TRow[]) => Promise<void>,
+): Promise<void> {
+  let rows: TRow[] = [];
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+    // Deferred, so that the driver sends the previous batch first.
+    const nextRows = setImmediate().then(() =>
+      items.slice(startIndex, startIndex + BATCH_SIZE).map(buildRow),
+    );
+    [rows] = await Promise.all([nextRows, writeRows(rows)]);
+  }
+  await writeRows(rows);
 }

@@ -3,7 +3,7 @@ import { pilgrims } from '../../../db/schema/index.ts';
 import { getOperationalDate } from '../../../rules/operationalDay.ts';
 import type { ServiceContext } from '../../../runtime.ts';
 import { buildDerivedColumns } from '../../pilgrims/service.ts';
-import { insertRows, updateRows } from '../bulkWrite.ts';
+import { insertRows, updateRows, writeInBatches } from '../bulkWrite.ts';
 import {
   buildImportPlan,
   buildImportResult,
@@ -43,27 +43,19 @@ async function savePlan(
   { db, now }: ServiceContext,
   { created, updated }: ImportPlan<ImportedValues>,
 ): Promise<void> {
-  await insertRows(
-    db,
-    pilgrims,
-    created.map(({ values }) => ({
-      createdAt: now,
-      ...values,
-      ...buildDerivedColumns(values, now),
-    })),
+  await writeInBatches(
+    created,
+    ({ values }) => ({ createdAt: now, ...values, ...buildDerivedColumns(values, now) }),
+    (rows) => insertRows(db, pilgrims, rows),
   );
-  await updateRows(
-    db,
-    pilgrims,
-    updated.map(({ storedId, values }) => ({
-      id: storedId,
-      ...values,
-      ...buildDerivedColumns(values, now),
-    })),
+  await writeInBatches(
+    updated,
+    ({ storedId, values }) => ({ id: storedId, ...values, ...buildDerivedColumns(values, now) }),
+    (rows) => updateRows(db, pilgrims, rows),
   );
 }
 
-/** Previews or saves a manifest. The number of queries does not depend on the number of rows. */
+/** Previews or saves a manifest. One query loads every pilgrim that a row can match. */
 export async function importPilgrims(
   context: ServiceContext,
   request: PilgrimImport,
