@@ -10,6 +10,12 @@ export const notificationTargetTypeEnum = pgEnum(
   NOTIFICATION_TARGET_TYPES,
 );
 
+export const EVERYONE_AUDIENCE_ID = '00000000-0000-0000-0000-000000000000';
+/** One indexed key for all three audiences. The planner misjudges how often both columns are null. */
+export const notificationAudienceId = sql.raw(
+  `coalesce(audience_staff_id, audience_team_id, '${EVERYONE_AUDIENCE_ID}')`,
+);
+
 export const notifications = pgTable(
   'notifications',
   {
@@ -30,16 +36,7 @@ export const notifications = pgTable(
   },
   (table) => [
     index('notifications_created').on(table.createdAt, table.id),
-    // One index for each way in which a notification reaches a reader.
-    index('notifications_for_everyone')
-      .on(table.createdAt)
-      .where(sql`audience_team_id is null and audience_staff_id is null`),
-    index('notifications_for_team')
-      .on(table.audienceTeamId, table.createdAt)
-      .where(sql`audience_team_id is not null`),
-    index('notifications_for_staff')
-      .on(table.audienceStaffId, table.createdAt)
-      .where(sql`audience_staff_id is not null`),
+    index('notifications_audience').on(notificationAudienceId, table.createdAt),
     index('notifications_notice_sender')
       .on(table.senderId, table.createdAt)
       .where(sql`message_key is null`),

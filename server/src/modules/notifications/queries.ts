@@ -1,8 +1,27 @@
-import { and, count, eq, getTableColumns, gte, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  isNull,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { filterEquals } from '../../db/conditions.ts';
 import { selectPage, type Page, type SortOrder } from '../../db/pagination.ts';
 import { getOnlyRow, requireRecord } from '../../db/records.ts';
-import { notificationReads, notifications, staff, teams } from '../../db/schema/index.ts';
+import {
+  EVERYONE_AUDIENCE_ID,
+  notificationAudienceId,
+  notificationReads,
+  notifications,
+  staff,
+  teams,
+} from '../../db/schema/index.ts';
 import { createIdSortKey } from '../../db/sortOrders.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { ActorContext } from '../../http/defineRoute.ts';
@@ -31,13 +50,13 @@ const newestFirstOrder: SortOrder<Notification> = {
 
 /** A notice goes to its audience and its sender; anything else to its audience without its sender. */
 export function filterVisibleTo({ id, teamId }: Actor): SQL | undefined {
-  const { audienceStaffId, audienceTeamId, messageKey, senderId } = notifications;
+  const { messageKey, senderId } = notifications;
   const isNotice = isNull(messageKey);
-  // One flat OR, each branch of which has its own index.
+  const audienceIds = [EVERYONE_AUDIENCE_ID, id, teamId].filter(
+    (audienceId) => audienceId !== null,
+  );
   const concernsActor = or(
-    and(isNull(audienceTeamId), isNull(audienceStaffId)),
-    eq(audienceStaffId, id),
-    teamId ? eq(audienceTeamId, teamId) : undefined,
+    inArray(notificationAudienceId, audienceIds),
     and(isNotice, eq(senderId, id)),
   );
   return and(concernsActor, or(isNotice, sql`${senderId} is distinct from ${id}`));
