@@ -32,13 +32,13 @@ test('an item shows its date, Riyadh times, status and participant count', async
 test('an https location opens as a link', async () => {
   const { device } = await renderMeeting({ place: 'Https://meet.test/Room' });
   const openUrl = jest.spyOn(device.systemLinks, 'openUrl');
-  await pressButton('Open the meeting link');
+  await pressButton(/Open the meeting link/);
   expect(openUrl).toHaveBeenCalledWith('https://meet.test/Room');
 });
 
 test('a location with another scheme stays text', async () => {
   await renderMeeting({ place: 'http://meet.test/room' });
-  expect(screen.queryByRole('button', { name: 'Open the meeting link' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Open the meeting link/ })).toBeNull();
 });
 
 test('a participant can change the status but not edit or delete', async () => {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Meeting } from '../../../api/generated/api';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useRelativeDates } from '../../../hooks/useRelativeDates';
-import { useFormatters } from '../../../i18n/useFormatters';
 import { DetailRow } from '../../ui/DetailRow';
+import { ListItem } from '../../ui/ListItem';
 import { RowGroup } from '../../ui/RowGroup';
 import { useShowToast } from '../../ui/Toast';
 
@@ -13,7 +13,6 @@ const HTTPS_URL = /https:\/\/\S+/i;
 export function MeetingFields({ meeting }: { meeting: Meeting }): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useRelativeDates();
-  const { joinDetails } = useFormatters();
   const { device } = useAppServices();
   const showToast = useShowToast();
   // Keyboards capitalize a field's first letter, and Android matches a scheme case-sensitively.
@@ -27,22 +26,18 @@ export function MeetingFields({ meeting }: { meeting: Meeting }): ReactNode {
     <RowGroup>
       <DetailRow label={t('meetings.field.startAt')} value={formatDayAndTime(meeting.startAt)} />
       <DetailRow label={t('meetings.field.endAt')} value={formatDayAndTime(meeting.endAt)} />
-      {meeting.place !== '' && (
-        <DetailRow
-          label={t(linkUrl ? 'meetings.link' : 'meetings.location')}
-          value={joinDetails(meeting.place)}
-          action={
-            linkUrl
-              ? {
-                  icon: 'open-outline',
-                  label: t('meetings.openLink'),
-                  onPress: () => openLink(linkUrl),
-                }
-              : undefined
-          }
+      <DetailRow label={t('meetings.organizer')} value={meeting.organizerName} />
+      {linkUrl && (
+        <ListItem
+          icon="link"
+          title={t('meetings.openLink')}
+          subtitle={meeting.place}
+          onPress={() => openLink(linkUrl)}
         />
       )}
-      <DetailRow label={t('meetings.organizer')} value={meeting.organizerName} />
+      {!linkUrl && meeting.place !== '' && (
+        <ListItem icon="location-outline" title={t('meetings.location')} subtitle={meeting.place} />
+      )}
     </RowGroup>
   );
 }

@@ -14,7 +14,7 @@ import { ChartFrame, useChartTheme } from './ChartFrame';
 
 const CHART_HEIGHT = 200;
 /** Leaves room above the tallest bar for its count. */
-const Y_AXIS_HEADROOM = 1.08;
+const Y_AXIS_HEADROOM = 1.15;
 
 interface KindChartProps {
   summary: TaskSummary;

@@ -40,7 +40,6 @@ export function WorkloadList({ filters, onSelect }: WorkloadListProps): ReactNod
                 />
               )
             }
-            hasChevron
             onPress={() => onSelect({ assigneeId, assigneeName })}
           />
         ))}
