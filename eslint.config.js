@@ -50,7 +50,7 @@ module.exports = defineConfig(
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: [...APP_SOURCE, 'dev/**/*.{ts,tsx}'],
+    files: [...APP_SOURCE, 'dev/**/*.{ts,tsx}', 'benchmarks/**/*.ts'],
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
       ...Object.assign(
