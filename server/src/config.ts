@@ -39,7 +39,8 @@ export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
   const config = {
     host: values.HOST,
     port: values.PORT,
-    trustProxy: values.TRUST_PROXY,
+    // Express's `true` trusts every hop, so a client could choose its address in X-Forwarded-For.
+    trustProxy: values.TRUST_PROXY === true ? 1 : values.TRUST_PROXY,
     logLevel: values.LOG_LEVEL,
   };
   if (values.TLS_CERT_FILE && values.TLS_KEY_FILE) {

@@ -9,6 +9,7 @@ import {
   type TransactionMode,
 } from './db/database.ts';
 import type { LiveEvent } from './live/liveEvents.ts';
+import { createSignInLimiter, type SignInLimiter } from './modules/auth/signInLimiter.ts';
 
 /** The dependencies of one server instance. */
 export interface Runtime {
@@ -18,6 +19,7 @@ export interface Runtime {
   logger: Logger;
   getNow: () => Date;
   liveEvents: EventEmitter<{ committed: [LiveEvent] }>;
+  limitSignIn: SignInLimiter;
 }
 
 /** What a service function receives from a request or a job. */
@@ -41,6 +43,7 @@ export function createRuntime(
     logger,
     getNow,
     liveEvents: new EventEmitter(),
+    limitSignIn: createSignInLimiter(pool),
   };
 }
 

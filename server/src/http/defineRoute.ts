@@ -2,12 +2,18 @@ import { z } from 'zod';
 import type { TransactionMode } from '../db/database.ts';
 import type { Actor } from '../modules/auth/sessions.ts';
 import type { Role } from '../rules/enums.ts';
-import type { ServiceContext } from '../runtime.ts';
+import type { Runtime, ServiceContext } from '../runtime.ts';
 
 /** The context of a signed-in request. */
 export interface ActorContext extends ServiceContext {
   actor: Actor;
   idempotencyKey: string | undefined;
+}
+
+/** The context of a request that needs no token. */
+export interface PublicContext extends ServiceContext {
+  runtime: Runtime;
+  clientAddress: string;
 }
 
 export interface RouteInput<TParams = unknown, TQuery = unknown, TBody = unknown> {
@@ -66,7 +72,7 @@ export interface PublicRoute<TBody = unknown, TResponse = unknown> extends Route
 > {
   role: 'public';
   handler(
-    context: ServiceContext,
+    context: PublicContext,
     input: RouteInput<unknown, unknown, TBody>,
   ): Promise<NoInfer<TResponse>>;
 }

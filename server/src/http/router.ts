@@ -42,7 +42,12 @@ function createRequestHandler(runtime: Runtime, route: Route): RequestHandler {
   async function executeRoute(request: Request, response: Response): Promise<unknown> {
     if (route.role === 'public') {
       const input = await parseInput(request, response);
-      return runInContext(runtime, (context) => route.handler(context, input), mode);
+      const clientAddress = request.ip ?? '';
+      return runInContext(
+        runtime,
+        (context) => route.handler({ ...context, runtime, clientAddress }, input),
+        mode,
+      );
     }
     // Authorize first, so that only a permitted caller can make the server parse a large body.
     const actor = await authorizeRequest(runtime, route, request);

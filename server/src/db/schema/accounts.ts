@@ -1,6 +1,8 @@
 import {
+  bigint,
   boolean,
   index,
+  integer,
   jsonb,
   pgEnum,
   pgTable,
@@ -61,3 +63,11 @@ export const idempotencyKeys = pgTable(
   },
   (table) => [primaryKey({ columns: [table.staffId, table.keyHash] })],
 );
+
+/** The counters of rate-limiter-flexible, which requires these column names in this order. */
+export const signInFailures = pgTable('sign_in_failures', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  /** Milliseconds since the Unix epoch. */
+  expire: bigint({ mode: 'number' }),
+});

@@ -1,4 +1,5 @@
 import { definePublicRoute, defineRoute } from '../../http/defineRoute.ts';
+import { runInContext } from '../../runtime.ts';
 import { getStaff } from '../staff/service.ts';
 import { staffSchema } from '../staff/schemas.ts';
 import { loginInputSchema, loginResultSchema, passwordChangeSchema } from './schemas.ts';
@@ -13,7 +14,12 @@ export const authRoutes = [
     summary: 'Exchange an email and password for a token',
     body: loginInputSchema,
     response: loginResultSchema,
-    handler: (context, { body }) => logIn(context, body),
+    // The transaction starts inside the limiter, whose counters must survive its rollback.
+    transactionMode: 'autocommit',
+    handler: ({ runtime, clientAddress }, { body }) =>
+      runtime.limitSignIn({ email: body.email, clientAddress }, () =>
+        runInContext(runtime, (context) => logIn(context, body)),
+      ),
   }),
   defineRoute({
     method: 'post',

@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery, type Database } from '../../db/database.ts';
 import { sessions, staff } from '../../db/schema/index.ts';
 import type { Role } from '../../rules/enums.ts';
@@ -85,4 +85,9 @@ export function revokeStaffSessions(
 ): Promise<void> {
   const excludeRetained = retainedSessionId ? ne(sessions.id, retainedSessionId) : undefined;
   return revokeSessionsWhere(context, and(eq(sessions.staffId, staffId), excludeRetained));
+}
+
+export function revokeExpiredSessions(context: ServiceContext): Promise<void> {
+  const expiryThreshold = new Date(context.now.getTime() - SESSION_IDLE_TIMEOUT_MS);
+  return revokeSessionsWhere(context, lt(sessions.lastUsedAt, expiryThreshold));
 }
