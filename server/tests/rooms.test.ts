@@ -61,3 +61,11 @@ test('returns 409 DUPLICATE_ROOM for a number that the hotel has', async ({ admi
   const room = await createTestRoom(admin);
   expect(await admin.post('/rooms', room)).toMatchObject(matchError(409, 'DUPLICATE_ROOM'));
 });
+
+test('a room that moves to another hotel takes its open stays along', async ({ admin }) => {
+  const room = await createTestRoom(admin, { capacity: 4 });
+  await createTestStay(admin, room.id);
+  const hotel = await createTestHotel(admin);
+  await admin.patch(`/rooms/${room.id}`, { hotelId: hotel.id });
+  expect((await admin.get(`/hotels/${hotel.id}`)).body.freeBedCount).toBe(3);
+});

@@ -36,7 +36,10 @@ export const rooms = pgTable(
     gender: roomGenderEnum().notNull(),
     isAccessible: boolean().notNull().default(false),
   },
-  (table) => [unique('rooms_hotel_number_unique').on(table.hotelId, table.number)],
+  (table) => [
+    unique('rooms_hotel_number_unique').on(table.hotelId, table.number),
+    index('rooms_number').on(sql`length(number)`, table.number, table.id),
+  ],
 );
 
 export const stays = pgTable(
@@ -49,6 +52,8 @@ export const stays = pgTable(
     roomId: uuid()
       .notNull()
       .references(() => rooms.id),
+    /** Triggers copy it from the room, so that a hotel's guests are counted without a join. */
+    hotelId: uuid(),
     checkInAt: createTimestampColumn().notNull(),
     checkOutAt: createTimestampColumn(),
     byStaff: uuid()
@@ -61,5 +66,8 @@ export const stays = pgTable(
       .where(sql`check_out_at is null`),
     index('stays_pilgrim').on(table.pilgrimId),
     index('stays_room').on(table.roomId, table.checkOutAt),
+    index('stays_open_hotel')
+      .on(table.hotelId)
+      .where(sql`check_out_at is null`),
   ],
 );

@@ -51,6 +51,8 @@ export const pilgrims = pgTable(
     searchText: text().notNull(),
     createdAt: createTimestampColumn().notNull().defaultNow(),
     changeXid: createChangeXidColumn(),
+    /** Like `changeXid`, but a receive leaves it as it is. */
+    detailsXid: createChangeXidColumn(),
   },
   (table) => [
     index('pilgrims_passport_no')
@@ -62,7 +64,13 @@ export const pilgrims = pgTable(
     index('pilgrims_card_code')
       .on(table.cardCode)
       .where(sql`card_code is not null`),
-    index('pilgrims_flight').on(table.flightId),
+    // Holds every column that the dashboard and the group list count, for index-only scans.
+    index('pilgrims_flight').on(
+      table.flightId,
+      table.status,
+      table.groupKey,
+      table.needsWheelchair,
+    ),
     index('pilgrims_arrival_date')
       .on(table.arrivalDate)
       .where(sql`arrival_date is not null`),

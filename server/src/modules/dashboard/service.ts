@@ -1,27 +1,53 @@
 import { count, eq, isNull, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Database } from '../../db/database.ts';
+import { definePreparedQuery, type Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/records.ts';
 import { flights, pilgrims } from '../../db/schema/index.ts';
-import { mergeFlightCounts, sumDashboardTotals } from '../../rules/dashboardTotals.ts';
+import {
+  mergeFlightCounts,
+  sumDashboardTotals,
+  type PilgrimCounts,
+} from '../../rules/dashboardTotals.ts';
 import { getDayRange } from '../../rules/operationalDay.ts';
-import { filterArrivalWithin, flightColumns } from '../flights/service.ts';
+import { arrivesInRange, flightColumns } from '../flights/service.ts';
 import { countGuidesOnDuty } from '../guides/service.ts';
 import { countOpenIssues } from '../issues/queries.ts';
 import { toHijriDate } from './hijriDate.ts';
 import type { Dashboard, DayInfo } from './schemas.ts';
 
-function countPilgrimsWhere(condition: SQLWrapper): SQL<number> {
-  return sql`count(${pilgrims.id}) filter (where ${condition})`.mapWith(Number);
+function countWhere(condition: SQLWrapper): SQL<number> {
+  return sql`count(*) filter (where ${condition})`.mapWith(Number);
 }
 
-const pilgrimCountColumns = {
-  pilgrimCount: count(pilgrims.id),
-  receivedCount: countPilgrimsWhere(ne(pilgrims.status, 'expected')),
-  housedCount: countPilgrimsWhere(eq(pilgrims.status, 'housed')),
-  awaitingRoomCount: countPilgrimsWhere(eq(pilgrims.status, 'received')),
-  individualCount: countPilgrimsWhere(isNull(pilgrims.groupKey)),
-  wheelchairCount: countPilgrimsWhere(pilgrims.needsWheelchair),
-};
+function selectPilgrimCounts(db: Database, filter: SQL) {
+  return db
+    .select({
+      pilgrimCount: count().as('pilgrimCount'),
+      receivedCount: countWhere(ne(pilgrims.status, 'expected')).as('receivedCount'),
+      housedCount: countWhere(eq(pilgrims.status, 'housed')).as('housedCount'),
+      awaitingRoomCount: countWhere(eq(pilgrims.status, 'received')).as('awaitingRoomCount'),
+      individualCount: countWhere(isNull(pilgrims.groupKey)).as('individualCount'),
+      wheelchairCount: countWhere(pilgrims.needsWheelchair).as('wheelchairCount'),
+    })
+    .from(pilgrims)
+    .where(filter);
+}
+
+const prepareFlightCountsQuery = definePreparedQuery((db) => {
+  const counts = selectPilgrimCounts(db, eq(pilgrims.flightId, flights.id)).as('counts');
+  return db
+    .select({ flight: flightColumns, counts: sql<PilgrimCounts>`to_json(counts)` })
+    .from(flights)
+    .crossJoinLateral(counts)
+    .where(arrivesInRange)
+    .orderBy(flights.arrivalAt, flights.id)
+    .prepare('count_pilgrims_by_flight');
+});
+
+const prepareDateCountsQuery = definePreparedQuery((db) =>
+  selectPilgrimCounts(db, eq(pilgrims.arrivalDate, sql.placeholder('date'))).prepare(
+    'count_pilgrims_without_flight',
+  ),
+);
 
 export async function getDayInfo(db: Database, date: string): Promise<DayInfo> {
   return {
@@ -33,16 +59,8 @@ export async function getDayInfo(db: Database, date: string): Promise<DayInfo> {
 }
 
 export async function getDashboard(db: Database, date: string): Promise<Dashboard> {
-  const flightRows = await db
-    .select({ flight: flightColumns, counts: pilgrimCountColumns })
-    .from(flights)
-    .leftJoin(pilgrims, eq(pilgrims.flightId, flights.id))
-    .where(filterArrivalWithin(getDayRange(date)))
-    .groupBy(flights.id)
-    .orderBy(flights.arrivalAt, flights.id);
-  const countsWithoutFlight = getOnlyRow(
-    await db.select(pilgrimCountColumns).from(pilgrims).where(eq(pilgrims.arrivalDate, date)),
-  );
+  const flightRows = await prepareFlightCountsQuery(db).execute({ ...getDayRange(date) });
+  const countsWithoutFlight = getOnlyRow(await prepareDateCountsQuery(db).execute({ date }));
   const dayFlights = flightRows.map(({ flight, counts }) => mergeFlightCounts(flight, counts));
   return {
     ...(await getDayInfo(db, date)),

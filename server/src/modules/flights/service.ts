@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gte, lt, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm';
 import { filterContains } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { selectPage, type Page, type SortOrder } from '../../db/pagination.ts';
@@ -7,7 +7,7 @@ import { flights } from '../../db/schema/index.ts';
 import { createIdSortKey } from '../../db/sortOrders.ts';
 import { timestampSchema } from '../../http/fieldSchemas.ts';
 import { normalizeFlightCode } from '../../rules/identifiers.ts';
-import { getDayRange, type TimeRange } from '../../rules/operationalDay.ts';
+import { getDayRange } from '../../rules/operationalDay.ts';
 import type { ServiceContext } from '../../runtime.ts';
 import type { Flight, FlightInput, FlightQuery } from './schemas.ts';
 import { syncFlights } from './sync.ts';
@@ -27,9 +27,11 @@ const arrivalOrder: SortOrder<Flight> = {
   ],
 };
 
-export function filterArrivalWithin({ start, end }: TimeRange): SQL | undefined {
-  return and(gte(flights.arrivalAt, start), lt(flights.arrivalAt, end));
-}
+/** For a prepared query that takes a `TimeRange` as its values. */
+export const arrivesInRange = and(
+  gte(flights.arrivalAt, sql.placeholder('start')),
+  lt(flights.arrivalAt, sql.placeholder('end')),
+);
 
 export async function getFlight(db: Database, id: string): Promise<Flight> {
   return requireRecord(

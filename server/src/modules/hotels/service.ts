@@ -19,8 +19,7 @@ function selectHotels(db: Database) {
   const occupancy = db
     .select({ openStayCount: count().as('open_stay_count') })
     .from(stays)
-    .innerJoin(rooms, eq(rooms.id, stays.roomId))
-    .where(and(eq(rooms.hotelId, hotels.id), isNull(stays.checkOutAt)))
+    .where(and(eq(stays.hotelId, hotels.id), isNull(stays.checkOutAt)))
     .as('occupancy');
   return db
     .select({

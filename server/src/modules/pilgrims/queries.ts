@@ -8,7 +8,7 @@ import { createIdSortKey } from '../../db/sortOrders.ts';
 import { textSchema } from '../../http/fieldSchemas.ts';
 import { toComparisonKey } from '../../rules/text.ts';
 import type { Pilgrim, PilgrimQuery } from './schemas.ts';
-import { filterBySearch } from './search.ts';
+import { filterBySearch, planSearch } from './search.ts';
 
 export type PilgrimRow = typeof pilgrims.$inferSelect;
 
@@ -18,6 +18,8 @@ const nameOrder: SortOrder<Pilgrim> = {
     createIdSortKey(pilgrims),
   ],
 };
+
+export const idOrder: SortOrder<Pilgrim> = { keys: [createIdSortKey(pilgrims)] };
 
 /** Selects API `Pilgrim` records; the caller adds the filter. */
 export function selectPilgrims(db: Database) {
@@ -71,14 +73,21 @@ export async function getPilgrim(db: Database, id: string): Promise<Pilgrim> {
   return requireRecord(await preparePilgrimQuery(db).execute({ id }), pilgrims, id);
 }
 
-export function listPilgrims(db: Database, query: PilgrimQuery): Promise<Page<Pilgrim>> {
+export async function listPilgrims(db: Database, query: PilgrimQuery): Promise<Page<Pilgrim>> {
+  const search = query.flightId
+    ? { filter: filterBySearch(query.search), isCommon: false }
+    : await planSearch(db, query.search);
   const filter = and(
     filterEquals(pilgrims.flightId, query.flightId),
     filterEquals(pilgrims.status, query.status),
     filterEquals(pilgrims.groupKey, query.groupName && (toComparisonKey(query.groupName) ?? '')),
-    filterBySearch(query.search),
+    search.filter,
   );
-  return selectPage(selectPilgrims(db), filter, nameOrder, query);
+  // A scan by name would pass most of the season before its first "Zainab". By id, matches are
+  // spread evenly.
+  const coversSeason = !query.groupName && query.status !== 'received';
+  const order = search.isCommon && coversSeason ? idOrder : nameOrder;
+  return selectPage(selectPilgrims(db), filter, order, query);
 }
 
 /** Locks a pilgrim until the transaction ends. Lock pilgrims before rooms, to avoid deadlocks. */

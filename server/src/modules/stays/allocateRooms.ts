@@ -1,5 +1,6 @@
 import {
   findPlanRefusal,
+  findRoomRefusal,
   getOccupantKeys,
   isSameFamily,
   isSameGroup,
@@ -30,6 +31,21 @@ function listFamilies(pilgrims: readonly AllocationPilgrim[]): AllocationPilgrim
   return [...membersByFamilyKey.values()]
     .filter((members) => members.length > 1)
     .sort((first, second) => second.length - first.length);
+}
+
+/** Drops the rooms that refuse everyone. A room judges only gender and group, so one of each is tested. */
+function listUsableRooms(
+  pilgrims: readonly AllocationPilgrim[],
+  rooms: readonly AllocationRoom[],
+): AllocationRoom[] {
+  const representatives = [
+    ...new Map(
+      pilgrims.map((pilgrim) => [pilgrim.gender + (pilgrim.groupName ?? ''), pilgrim]),
+    ).values(),
+  ];
+  return rooms.filter((room) =>
+    representatives.some((pilgrim) => !findRoomRefusal(room, room.occupants, pilgrim)),
+  );
 }
 
 function canHoldFamily(room: RoomState, family: AllocationPilgrim[]): boolean {
@@ -72,9 +88,10 @@ export function allocateRooms(
   pilgrims: readonly AllocationPilgrim[],
   rooms: readonly AllocationRoom[],
 ): Map<string, string> {
-  const roomStates = rooms
-    .filter((room) => room.occupants.length < room.capacity)
-    .map((room) => ({ ...room, occupants: [...room.occupants] }));
+  const roomStates = listUsableRooms(pilgrims, rooms).map((room) => ({
+    ...room,
+    occupants: [...room.occupants],
+  }));
   const roomIdsByPilgrimId = new Map<string, string>();
 
   function assignRoom(pilgrim: AllocationPilgrim, room: RoomState | undefined): void {

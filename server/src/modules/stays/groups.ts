@@ -1,23 +1,26 @@
-import { and, count, eq, exists, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, exists, gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { filterEquals, matchAny } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { selectPage, type Page, type SortOrder } from '../../db/pagination.ts';
 import { flights, pilgrims } from '../../db/schema/index.ts';
-import { createIdSortKey } from '../../db/sortOrders.ts';
 import { textSchema, timestampSchema, type SearchQuery } from '../../http/fieldSchemas.ts';
 import type { PilgrimStatus } from '../../rules/enums.ts';
 import { HOUR_MS, OPERATIONAL_TIME_ZONE } from '../../rules/operationalDay.ts';
 import { toComparisonKey } from '../../rules/text.ts';
 import type { ServiceContext } from '../../runtime.ts';
-import { selectPilgrims } from '../pilgrims/queries.ts';
+import { idOrder, selectPilgrims } from '../pilgrims/queries.ts';
 import type { Pilgrim } from '../pilgrims/schemas.ts';
-import { filterBySearch } from '../pilgrims/search.ts';
+import { filterBySearch, planSearch } from '../pilgrims/search.ts';
 import type { GroupArrival, GroupFilter, GroupMemberQuery } from './groupSchemas.ts';
 
 /** Later arrivals are not searched for received pilgrims: that would read the rest of the season. */
 const MAX_EARLY_ARRIVAL_MS = 24 * HOUR_MS;
 
 type Arrival = Omit<GroupArrival, 'groups'>;
+
+const pilgrimArrivalId = sql<string>`coalesce(${pilgrims.flightId}::text, ${pilgrims.arrivalDate}::text)`;
+// `expected` is the first status, and an index can serve `>` but not `<>`.
+const isReceivedGroupMember = and(isNotNull(pilgrims.groupKey), gt(pilgrims.status, 'expected'));
 
 export function filterByGroup({ groupName, flightId, arrivalDate }: GroupFilter): SQL | undefined {
   return and(
@@ -28,12 +31,7 @@ export function filterByGroup({ groupName, flightId, arrivalDate }: GroupFilter)
 }
 
 export function listGroupMembers(db: Database, query: GroupMemberQuery): Promise<Page<Pilgrim>> {
-  return selectPage(
-    selectPilgrims(db),
-    filterByGroup(query),
-    { keys: [createIdSortKey(pilgrims)] },
-    query,
-  );
+  return selectPage(selectPilgrims(db), filterByGroup(query), idOrder, query);
 }
 
 /** Every flight, and every date on which pilgrims arrive without one. */
@@ -65,10 +63,9 @@ function buildArrivalsSubquery(db: Database) {
     .as('arrivals');
 }
 
-/** Reads a page of the arrivals that have a pilgrim matching `memberFilter`, latest first. */
-function listArrivals(
+/** Reads a page of the arrivals that have a received group member who matches the search, latest first. */
+async function listArrivals(
   { db, now }: ServiceContext,
-  memberFilter: SQL | undefined,
   query: SearchQuery,
 ): Promise<Page<Arrival>> {
   const arrivals = buildArrivalsSubquery(db);
@@ -79,13 +76,23 @@ function listArrivals(
     ],
     isDescending: true,
   };
-  const isOnArrival = or(
-    eq(pilgrims.flightId, arrivals.flightId),
-    eq(pilgrims.arrivalDate, arrivals.arrivalDate),
-  );
+  const search = await planSearch(db, query.search);
+  const selectMembers = (condition?: SQL) =>
+    db
+      .select({ arrivalId: pilgrimArrivalId })
+      .from(pilgrims)
+      .where(and(condition, isReceivedGroupMember, search.filter));
+  // An indexed search runs once for all arrivals; any other stops at each arrival's first match.
+  const hasMember =
+    search.filter && !search.isCommon
+      ? sql`${arrivals.id} in (select unnest(array${selectMembers()}))`
+      : or(
+          exists(selectMembers(eq(pilgrims.flightId, arrivals.flightId))),
+          exists(selectMembers(eq(pilgrims.arrivalDate, arrivals.arrivalDate))),
+        );
   const filter = and(
     sql`${arrivals.arrivalAt} <= ${new Date(now.getTime() + MAX_EARLY_ARRIVAL_MS)}`,
-    exists(db.select({ id: pilgrims.id }).from(pilgrims).where(and(isOnArrival, memberFilter))),
+    hasMember,
   );
   return selectPage(db.select().from(arrivals), filter, latestFirst, query);
 }
@@ -102,17 +109,12 @@ export async function listGroupArrivals(
   context: ServiceContext,
   query: SearchQuery,
 ): Promise<Page<GroupArrival>> {
-  const memberFilter = and(
-    isNotNull(pilgrims.groupKey),
-    ne(pilgrims.status, 'expected'),
-    filterBySearch(query.search),
-  );
-  const page = await listArrivals(context, memberFilter, query);
+  const page = await listArrivals(context, query);
   const flightIds = page.items.flatMap((arrival) => arrival.flightId ?? []);
   const arrivalDates = page.items.flatMap((arrival) => arrival.arrivalDate ?? []);
   const rows = await context.db
     .select({
-      arrivalId: sql<string>`coalesce(${pilgrims.flightId}::text, ${pilgrims.arrivalDate}::text)`,
+      arrivalId: pilgrimArrivalId,
       summary: {
         groupName: sql<string>`mode() within group (order by ${pilgrims.groupName})`,
         pilgrimCount: count(),
@@ -123,7 +125,7 @@ export async function listGroupArrivals(
     .from(pilgrims)
     .where(or(matchAny(pilgrims.flightId, flightIds), matchAny(pilgrims.arrivalDate, arrivalDates)))
     .groupBy(pilgrims.flightId, pilgrims.arrivalDate, pilgrims.groupKey)
-    .having(sql`bool_or(${memberFilter})`)
+    .having(sql`bool_or(${and(isReceivedGroupMember, filterBySearch(query.search))})`)
     .orderBy(sql`length(${pilgrims.groupKey})`, pilgrims.groupKey);
   const rowsByArrivalId = Map.groupBy(rows, (row) => row.arrivalId);
   const items = page.items.map((arrival) => ({

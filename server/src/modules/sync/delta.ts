@@ -2,21 +2,14 @@ import { and, eq, gte, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { matchAny } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/records.ts';
-import {
-  flights,
-  pilgrims,
-  renamedRecords,
-  rooms,
-  stays,
-  syncState,
-} from '../../db/schema/index.ts';
+import { pilgrims, renamedRecords, rooms, stays, syncState } from '../../db/schema/index.ts';
 import type { ActorContext } from '../../http/defineRoute.ts';
-import { getCacheRange, getOperationalDate } from '../../rules/operationalDay.ts';
+import { getOperationalDate } from '../../rules/operationalDay.ts';
 import { getDayInfo } from '../dashboard/service.ts';
-import { filterArrivalWithin, flightColumns } from '../flights/service.ts';
 import { selectPilgrims } from '../pilgrims/queries.ts';
 import type { Pilgrim } from '../pilgrims/schemas.ts';
 import { getStaff } from '../staff/service.ts';
+import { listCacheContents } from './partitions.ts';
 import type { CacheDelta } from './schemas.ts';
 
 const MAX_DELTA_ROWS = 500;
@@ -93,23 +86,11 @@ export async function getCacheDelta(
       .from(syncState),
   );
   const today = getOperationalDate(now);
-  const flightRows = await db
-    .select({
-      flight: flightColumns,
-      rowCount: db.$count(pilgrims, eq(pilgrims.flightId, flights.id)),
-    })
-    .from(flights)
-    .where(filterArrivalWithin(getCacheRange(now)))
-    .orderBy(flights.arrivalAt, flights.id);
-  const arrivesWithoutFlight = eq(pilgrims.arrivalDate, today);
-  const partitions = [
-    ...flightRows.map(({ flight, rowCount }) => ({ id: flight.id, rowCount })),
-    { id: today, rowCount: await db.$count(pilgrims, arrivesWithoutFlight) },
-  ];
+  const { flights, partitions } = await listCacheContents(db, now);
 
   const [cursorEpoch, sinceXid] = cursor.split(':');
-  const flightIds = flightRows.map(({ flight }) => flight.id);
-  const cacheFilter = or(matchAny(pilgrims.flightId, flightIds), arrivesWithoutFlight);
+  const flightIds = flights.map((flight) => flight.id);
+  const cacheFilter = or(matchAny(pilgrims.flightId, flightIds), eq(pilgrims.arrivalDate, today));
   const changes =
     cursorEpoch === syncEpoch && sinceXid ? await findChanges(db, cacheFilter, sinceXid) : null;
 
@@ -119,7 +100,7 @@ export async function getCacheDelta(
     serverTime: now,
     staff: await getStaff(db, actor.id),
     day: await getDayInfo(db, today),
-    flights: flightRows.map(({ flight }) => flight),
+    flights,
     partitions: partitions.map((partition) => ({
       ...partition,
       isStale: changes?.stalePartitionIds.has(partition.id) ?? true,
