@@ -35,3 +35,9 @@ test('slow server', async ({ phone, phone: { t }, server, signInWithDevData, cap
   await phone.goBack();
   await captureScreen('dashboard-timed-out');
 });
+
+test('open issues', async ({ phone, phone: { t }, signInWithDevData, captureScreen }) => {
+  await signInWithDevData('lead');
+  await phone.pressText(t('issues.openIssues'));
+  await captureScreen('dashboard-issues');
+});

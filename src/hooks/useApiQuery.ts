@@ -7,8 +7,6 @@ import { REFRESH_INTERVAL_MS } from '../services/offline/syncTriggers';
 import { useAppServices } from './useAppServices';
 import { useIsScreenActive } from './useIsScreenActive';
 
-export { requestAllPages } from '../api/pagination';
-
 /** What a screen shows, whether it comes from the server or from an offline cache. */
 export interface DataSource<TData> {
   /** Undefined while loading, or if the first load failed. */

@@ -10,11 +10,12 @@ import type {
   Stay,
   StayList,
 } from '../api/generated/api';
+import { requestAllPages } from '../api/pagination';
 import { sortGroupMembers, type GroupReference, type ListedGroup } from '../domain/pilgrimGroups';
 import { applyPilgrimOps } from '../domain/pilgrimOps';
 import type { PlanSnapshot } from '../domain/roomPlan';
 import { useApiMutation, type Mutation } from './useApiMutation';
-import { requestAllPages, useApiQuery, usePagedQuery, type DataSource } from './useApiQuery';
+import { useApiQuery, usePagedQuery, type DataSource } from './useApiQuery';
 import { useAppServices } from './useAppServices';
 import { useFlushPilgrimOps } from './useHousing';
 import { useEffectiveOps } from './usePendingOps';

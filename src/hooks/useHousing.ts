@@ -9,8 +9,9 @@ import type {
   StayInput,
   StayList,
 } from '../api/generated/api';
+import { requestAllPages } from '../api/pagination';
 import { useApiMutation, type Mutation } from './useApiMutation';
-import { requestAllPages, useApiQuery, usePagedQuery, type DataSource } from './useApiQuery';
+import { useApiQuery, usePagedQuery, type DataSource } from './useApiQuery';
 import { useAppServices } from './useAppServices';
 
 export function useHotelList(params: ListHotelsParams): DataSource<Hotel[]> {

@@ -42,7 +42,7 @@ function useProjectTask(): <TTask extends Task>(task: TTask, readAtMs: number) =
 
 /** The signed-in staff member's tasks that were open at the last refresh. */
 export function useCachedTasks(): DataSource<Task[]> {
-  const { tasks, refreshedAtMs } = useStore(useAppServices().stores.taskCache);
+  const { items: tasks, refreshedAtMs } = useStore(useAppServices().stores.taskCache);
   const project = useProjectTask();
   return useCacheSource(
     refreshedAtMs === null ? undefined : tasks.map((task) => project(task, refreshedAtMs)),

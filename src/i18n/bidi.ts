@@ -1,5 +1,6 @@
-const LEFT_TO_RIGHT_ISOLATE = '\u2066';
-const FIRST_STRONG_ISOLATE = '\u2068';
+// Each opens with a mark of the sentence's direction, so that a leading value cannot set it.
+const ISOLATE_IN_RTL_SENTENCE = '\u200F\u2066';
+const ISOLATE_IN_LTR_SENTENCE = '\u200E\u2068';
 const POP_ISOLATE = '\u2069';
 const ARABIC_SCRIPT = /[\u0600-\u06FF]/;
 
@@ -13,5 +14,5 @@ export function hasArabicScript(text: string): boolean {
  */
 export function isolateValue(value: string, isRtlSentence: boolean): string {
   if (hasArabicScript(value) === isRtlSentence) return value;
-  return (isRtlSentence ? LEFT_TO_RIGHT_ISOLATE : FIRST_STRONG_ISOLATE) + value + POP_ISOLATE;
+  return (isRtlSentence ? ISOLATE_IN_RTL_SENTENCE : ISOLATE_IN_LTR_SENTENCE) + value + POP_ISOLATE;
 }

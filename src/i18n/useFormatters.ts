@@ -5,8 +5,6 @@ import { isRtlLanguage, selectLanguage } from '../domain/preferences';
 import { isolateValue } from './bidi';
 import { formatDate, type DateStyle } from './dates';
 
-const RIGHT_TO_LEFT_MARK = '\u200F';
-
 type OptionalText = string | null | undefined | false;
 
 /** Puts each non-empty text on its own line. */
@@ -29,9 +27,7 @@ export function useFormatters(): Formatters {
       language,
       formatDate: (value, style) => formatDate(value, style, language),
       joinDetails(...parts) {
-        const text = parts.flatMap((part) => (part ? isolateValue(part, isRtl) : [])).join(' · ');
-        // A paragraph takes its direction from its first strong character outside isolates.
-        return isRtl && text ? RIGHT_TO_LEFT_MARK + text : text;
+        return parts.flatMap((part) => (part ? isolateValue(part, isRtl) : [])).join(' · ');
       },
     };
   }, [language]);

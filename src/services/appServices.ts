@@ -4,12 +4,12 @@ import { createApiClient } from '../api/client';
 import { selectLanguage } from '../domain/preferences';
 import { createRecordStore } from '../persistence/recordStore';
 import { createAppStores } from '../stores/appStores';
+import { createIssueCacheSync, createTaskCacheSync } from './offline/listCacheSync';
 import { createPendingOpQueue, type PendingOpQueue } from './offline/pendingOpQueue';
 import { createPilgrimCacheSync } from './offline/pilgrimCacheSync';
 import { createServerClock } from './offline/serverClock';
 import { createSyncService, type SyncService } from './offline/syncService';
 import { startSyncTriggers } from './offline/syncTriggers';
-import { createTaskCacheSync } from './offline/taskCacheSync';
 import { startLiveUpdates } from './push/liveUpdates';
 import type { ServiceDependencies } from './serviceDependencies';
 import { startAutoLock } from './session/autoLock';
@@ -51,6 +51,7 @@ export function createAppServices(device: DeviceServices): AppServices {
   const sync = createSyncService(dependencies, queue, [
     createPilgrimCacheSync(dependencies, session.updateStaff),
     createTaskCacheSync(dependencies),
+    createIssueCacheSync(dependencies),
   ]);
 
   function clearSessionData(): Promise<void> {

@@ -54,7 +54,7 @@ test('Arabic selects its dual form without a native Intl.PluralRules', () => {
 
 test('a code inside Arabic text is isolated as left-to-right', () => {
   expect(createI18n('ar').t('housing.roomTitle', { number: '101-A' })).toBe(
-    'غرفة \u2066101-A\u2069',
+    'غرفة \u200F\u2066101-A\u2069',
   );
 });
 

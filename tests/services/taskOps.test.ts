@@ -7,7 +7,7 @@ const backend = setUpBackend();
 
 const createOwnTask = (fields = {}) =>
   createTestTask(backend.admin, { assigneeId: backend.supervisor.staff.id, ...fields });
-const listCachedTasks = (phone) => phone.services.stores.taskCache.getState().tasks;
+const listCachedTasks = (phone) => phone.services.stores.taskCache.getState().items;
 
 async function queueStatusesOffline(statuses) {
   const task = await createOwnTask();

@@ -5,6 +5,7 @@ import type { ServiceContext } from '../../src/runtime.ts';
 import { truncateAllTables } from '../databaseAdmin.ts';
 import { seedFlights } from './flights.ts';
 import { seedHousing } from './housing.ts';
+import { seedIssues } from './issues.ts';
 import { seedMeetings } from './meetings.ts';
 import { seedNotifications } from './notifications.ts';
 import { seedPilgrims } from './pilgrims.ts';
@@ -17,6 +18,7 @@ export async function seedWorkingDay(context: ServiceContext): Promise<void> {
   const seededFlights = await seedFlights(context);
   const seededPilgrims = await seedPilgrims(context, seededFlights, seededStaff);
   await seedHousing(context, seededFlights, seededPilgrims);
+  await seedIssues(context, seededStaff, seededPilgrims);
   await seedTasks(context, seededStaff);
   await seedMeetings(context, seededStaff);
   await seedNotifications(context, seededStaff, seededFlights);

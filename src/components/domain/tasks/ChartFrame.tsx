@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
 import { useTheme } from '../../../theme/theme';
 import { getFontStyle } from '../../../theme/typography';
@@ -20,10 +20,8 @@ export function useChartTheme(): CartesianChartTheme {
 /** The charts draw only left to right. Screen readers get the labelled counts beside them instead. */
 export function ChartFrame({ children }: PropsWithChildren): ReactNode {
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={{ direction: 'ltr', pointerEvents: 'none' }}>
       {children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ frame: { direction: 'ltr', pointerEvents: 'none' } });
