@@ -12,8 +12,9 @@ import { collapseWhitespace } from '../rules/text.ts';
 const DEFAULT_PAGE_SIZE = 50;
 const YEAR_RANGE_MESSAGE = `Expected a year from ${MIN_YEAR} to ${MAX_YEAR}`;
 
+/** Tests the UTC year, because responses and page cursors repeat a timestamp in UTC. */
 function hasSupportedYear(isoText: string): boolean {
-  const year = Number(isoText.slice(0, 4));
+  const year = new Date(isoText).getUTCFullYear();
   return year >= MIN_YEAR && year <= MAX_YEAR;
 }
 
