@@ -10,6 +10,9 @@ import type { Runtime } from './runtime.ts';
 
 /** Longer than the app's 30 s polling interval, so that a phone reuses its TLS connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** The longest that an import may take. */
+const SHUTDOWN_TIMEOUT_MS = 120_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 export interface ServerOptions extends AppOptions {
   host: string;
@@ -31,6 +34,22 @@ function isSecureRequest(app: Express, request: http.IncomingMessage): boolean {
   return (Object.setPrototypeOf(request, app.request) as Request).secure;
 }
 
+/**
+ * Closes each connection after its request in flight. `close()` alone closes only those that are
+ * idle at that moment, and a phone that keeps polling would hold the others open indefinitely.
+ */
+function drainConnections(httpServer: http.Server): void {
+  httpServer.prependListener('request', (_request, response) =>
+    response.setHeader('Connection', 'close'),
+  );
+  const intervalId = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const timeoutId = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  httpServer.once('close', () => {
+    clearInterval(intervalId);
+    clearTimeout(timeoutId);
+  });
+}
+
 export async function startServer(
   runtime: Runtime,
   options: ServerOptions,
@@ -50,6 +69,7 @@ export async function startServer(
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       await scheduler?.stop();
+      drainConnections(httpServer);
       await liveServer.close();
       await runtime.pool.end();
     },

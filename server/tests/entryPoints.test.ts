@@ -6,9 +6,10 @@ import { join } from 'node:path';
 import { generate as generateCertificate } from 'selfsigned';
 import { expect, onTestFinished } from 'vitest';
 import { signIn } from './support/apiClient.ts';
+import { runEntryPoint } from './support/entryPoint.ts';
 import { generateCredentials } from './support/factories.ts';
 import { test } from './support/fixtures.ts';
-import { runEntryPoint, startProductionProcess } from './support/serverProcess.ts';
+import { startProductionProcess } from './support/serverProcess.ts';
 
 test.for([{}, { TRUST_PROXY: 'false' }, { TRUST_PROXY: '' }])(
   'the production entry exits without TLS, given %o',

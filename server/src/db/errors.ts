@@ -15,6 +15,7 @@ const UNAVAILABLE_SYSTEM_CODES = [
   'ENOTFOUND',
   'EAI_AGAIN',
   'EHOSTUNREACH',
+  'ENETUNREACH',
 ];
 /** pg reports these conditions with a message and no code. */
 const UNAVAILABLE_MESSAGE =
@@ -37,6 +38,8 @@ export function isDatabaseUnavailable(error: unknown): boolean {
     return cause.severity === 'FATAL' || UNAVAILABLE_SQLSTATE.test(cause.code ?? '');
   }
   if (!(cause instanceof Error)) return false;
+  // A stopped server on a Unix socket gives ENOENT, which is also the code of any missing file.
+  if ('syscall' in cause && cause.syscall === 'connect') return true;
   const systemCode = 'code' in cause ? String(cause.code) : '';
   return UNAVAILABLE_SYSTEM_CODES.includes(systemCode) || UNAVAILABLE_MESSAGE.test(cause.message);
 }

@@ -1,11 +1,12 @@
 /** A JSON client with no dependencies, so that the app's test suites can import it too. */
-export function createApiClient(baseUrl: string, token?: string) {
+export function createApiClient(baseUrl: string, token?: string, defaultHeaders = {}) {
   async function sendRequest(method: string, path: string, body?: unknown, headers = {}) {
     const response = await fetch(`${baseUrl}${path}`, {
       method,
       headers: {
         'Content-Type': 'application/json',
         ...(token && { Authorization: `Bearer ${token}` }),
+        ...defaultHeaders,
         ...headers,
       },
       body: body === undefined ? undefined : JSON.stringify(body),

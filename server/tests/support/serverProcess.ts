@@ -1,18 +1,8 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
-
-const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
-
-/** Runs an entry point to its end with only `environment` set. */
-export function runEntryPoint(args: string[], environment: object) {
-  return spawnSync(process.execPath, args, {
-    cwd: SERVER_DIRECTORY,
-    env: environment,
-    encoding: 'utf8',
-  });
-}
+import { createApiClient, type ApiClient } from './apiClient.ts';
+import { SERVER_DIRECTORY } from './entryPoint.ts';
 
 /** Starts the production entry on a loopback port, and kills it when the test ends. */
 export async function startProductionProcess(environment: object) {
@@ -32,4 +22,16 @@ export async function startProductionProcess(environment: object) {
     });
   });
   return { childProcess, port };
+}
+
+/** Starts the production entry as if behind a proxy, and returns a client with `token` for it. */
+export async function startProxiedProcess(databaseUrl: string, { token }: ApiClient) {
+  const { childProcess, port } = await startProductionProcess({
+    DATABASE_URL: databaseUrl,
+    TRUST_PROXY: '1',
+  });
+  const client = createApiClient(`http://127.0.0.1:${port}`, token, {
+    'X-Forwarded-Proto': 'https',
+  });
+  return { childProcess, client };
 }

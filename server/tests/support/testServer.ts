@@ -11,6 +11,7 @@ import { createLogger } from '../../src/logger.ts';
 import { createStaff } from '../../src/modules/staff/service.ts';
 import { createRuntime } from '../../src/runtime.ts';
 import { startServer } from '../../src/server.ts';
+import { dumpDatabase, restoreDatabase } from './backup.ts';
 import { generateCredentials } from './factories.ts';
 
 /** Creates an empty temporary database on the PostgreSQL server of `DATABASE_URL`. */
@@ -42,12 +43,24 @@ export async function startTestInstance(
 export async function startTestServer(options = {}) {
   let fixedNow: Date | null = null;
   const databaseUrl = await createTestDatabase();
-  const instance = await startTestInstance(databaseUrl, {
-    getNow: () => fixedNow ?? new Date(),
-    ...options,
-  });
+  const instanceOptions = { getNow: () => fixedNow ?? new Date(), ...options };
+  let instance = await startTestInstance(databaseUrl, instanceOptions);
+  let backup: Buffer;
   return {
-    ...instance,
+    url: instance.url,
+    get runtime() {
+      return instance.runtime;
+    },
+    createBackup() {
+      backup = dumpDatabase(databaseUrl);
+    },
+    /** Stops the server, restores the last backup and starts it again on the same port. */
+    async restoreBackup() {
+      await instance.stop();
+      await restoreDatabase(databaseUrl, backup);
+      const port = Number(new URL(instance.url).port);
+      instance = await startTestInstance(databaseUrl, { ...instanceOptions, port });
+    },
     setNow(isoTimestamp: string) {
       fixedNow = new Date(isoTimestamp);
     },

@@ -10,6 +10,8 @@ const server = await startTestServer({ entryMiddleware: cors({ maxAge: 600 }) })
 const commands = {
   reset: server.reset,
   setNow: server.setNow,
+  createBackup: server.createBackup,
+  restoreBackup: server.restoreBackup,
   async seed() {
     await truncateAllTables(server.runtime.db);
     await runInContext(server.runtime, seedWorkingDay);
