@@ -45,6 +45,7 @@ test.describe('with biometric unlock on', () => {
 
   test.beforeEach(async ({ phone, supervisor }) => {
     await phone.signIn(supervisor);
+    phone.page.once('dialog', (prompt) => prompt.accept());
     await phone.pressButton('Turn on');
     await expect(phone.getButton('Turn on')).toBeHidden();
   });

@@ -48,6 +48,7 @@ test.describe(() => {
   test('biometric unlock', async ({ phone, phone: { t }, supervisor, captureScreen }) => {
     await phone.signIn(supervisor);
     await captureScreen('account-biometric-offer');
+    phone.page.once('dialog', (prompt) => prompt.accept());
     await phone.pressButton(t('auth.turnOn'));
     await phone.openTab(t('settings.more'));
     await phone.pressButton(t('settings.title'));

@@ -23,7 +23,8 @@ interface BiometricSetting {
   isEnrolled: boolean;
   /** Undefined until this staff member has answered the offer on this phone. */
   isEnabled: boolean | undefined;
-  setEnabled: (isEnabled: boolean) => void;
+  /** Enabling takes one successful prompt, so that nobody finds out offline that it cannot work. */
+  setEnabled: (isEnabled: boolean) => Promise<void>;
 }
 
 export function useBiometricSetting(): BiometricSetting {
@@ -31,6 +32,7 @@ export function useBiometricSetting(): BiometricSetting {
   const staffId = useCurrentStaff()?.id ?? '';
   const isForeground = useConnection((connection) => connection.isForeground);
   const biometricUnlockByStaffId = usePreference('biometricUnlockByStaffId');
+  const showPrompt = useBiometricPrompt();
   const updatePreferences = useUpdatePreferences();
   const { data: isEnrolled = false } = useQuery({
     queryKey: ['biometricEnrollment'],
@@ -40,10 +42,12 @@ export function useBiometricSetting(): BiometricSetting {
   return {
     isEnrolled,
     isEnabled: biometricUnlockByStaffId[staffId],
-    setEnabled: (isEnabled) =>
+    async setEnabled(isEnabled) {
+      if (isEnabled && (await showPrompt()) !== 'succeeded') return;
       updatePreferences({
         biometricUnlockByStaffId: { ...biometricUnlockByStaffId, [staffId]: isEnabled },
-      }),
+      });
+    },
   };
 }
 

@@ -23,9 +23,9 @@ export function useDashboard(date: string): DataSource<DashboardView> {
   const serverSource = useApiQuery(['dashboard', date], (api) => api.getDashboard({ date }), {
     isEnabled: !isCached,
   });
-  const isPartialCacheBest =
+  const usesCacheFallback =
     cachedDashboard !== undefined && !serverSource.data && !!serverSource.error;
-  return isCached || isPartialCacheBest ? cacheSource : serverSource;
+  return isCached || usesCacheFallback ? cacheSource : serverSource;
 }
 
 /** The server's current day as of the last refresh. Offline past midnight, it stays the cached day. */

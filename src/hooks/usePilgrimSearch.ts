@@ -25,8 +25,8 @@ function useSearchIndexing(partitions: Partitions): void {
   }, [partitions]);
 }
 
-/** Searches today's cached pilgrims. If none matches and the phone is online, searches the whole season. */
-export function usePilgrimSearch(search: string): DataSource<Pilgrim[]> {
+/** Searches today's cached pilgrims. Searches the whole season on request, or if none matches while online. */
+export function usePilgrimSearch(search: string, searchesAllDays: boolean): DataSource<Pilgrim[]> {
   const { clock } = useAppServices();
   const cache = usePilgrimCache();
   const opsByRecordId = useEffectiveOps();
@@ -40,7 +40,8 @@ export function usePilgrimSearch(search: string): DataSource<Pilgrim[]> {
         : searchCachedPilgrims(cache, search, clock.getNow()).slice(0, MAX_RESULT_COUNT),
     [cache, search, clock],
   );
-  const needsServer = search !== '' && cachedMatches.length === 0 && isOnline;
+  const needsServer =
+    search !== '' && (searchesAllDays || (cachedMatches.length === 0 && isOnline));
   const serverSource = usePilgrimList({ search }, { isEnabled: needsServer });
   const cacheSource = useCacheSource(
     cachedMatches.map((pilgrim) =>

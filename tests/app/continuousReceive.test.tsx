@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { encodeBoardingPass } from '../support/boardingPasses';
 import { buildFlight, buildPilgrim, TEST_FLIGHT } from '../support/builders';
+import { buildErrorResponse } from '../support/mockHttpTransport';
 import { pressButton, pressText, renderScreen } from '../support/renderScreen';
 import { scanCard } from '../support/scanCard';
 
@@ -12,7 +13,7 @@ const buildPilgrims = (pilgrimCount, fields = {}) =>
   );
 
 async function startScanningOffline(pilgrims) {
-  const { device, services } = await renderScreen('/receive', {
+  const { device, server, services } = await renderScreen('/receive', {
     flights: [TEST_FLIGHT, OTHER_FLIGHT],
     pilgrims,
     isOffline: true,
@@ -22,6 +23,7 @@ async function startScanningOffline(pilgrims) {
   await pressText('XY412');
   return {
     device,
+    server,
     listSignals: () => playSignal.mock.calls.flat(),
     listQueuedNames: () => services.queue.listWaitingOps().map((op) => op.recordLabel),
   };
@@ -63,7 +65,7 @@ test.each([
     await scanCard('C-0');
     expect(listQueuedNames()).toEqual([]);
     await pressButton(buttonName);
-    await screen.findByText('Ready for the next card');
+    await act(() => jest.advanceTimersByTimeAsync(0));
     expect(listQueuedNames()).toEqual(expectedNames);
   },
 );
@@ -99,4 +101,44 @@ test('two codes that a fast hardware scanner concatenated are received separatel
     });
   await screen.findByText('2/2');
   expect(listQueuedNames()).toEqual(['Pilgrim 0', 'Pilgrim 1']);
+});
+
+test('an open question does not hold back the next card', async () => {
+  const [otherFlightPilgrim, pilgrim] = buildPilgrims(2);
+  const { listQueuedNames } = await startScanningOffline([
+    { ...otherFlightPilgrim, flightId: OTHER_FLIGHT.id },
+    pilgrim,
+  ]);
+  await scanCard('C-0');
+  await scanCard('C-1');
+  expect(listQueuedNames()).toEqual(['Pilgrim 1']);
+  expect(screen.getByText('Receive anyway')).toBeOnTheScreen();
+});
+
+test('a slow lookup of an unknown code does not hold back the next card', async () => {
+  const { server, listSignals } = await startScanningOffline(buildPilgrims(1));
+  server.isOffline = false;
+  server.responses['GET /pilgrims/lookup'] = () => new Promise(() => undefined);
+  await scanCard('UNKNOWN');
+  await scanCard('C-0');
+  expect(listSignals()).toEqual(['received']);
+});
+
+test("a link printed beside a card's code does not replace its result", async () => {
+  const { listSignals } = await startScanningOffline(buildPilgrims(1));
+  await scanCard('C-0');
+  await scanCard('https://operator.example');
+  expect(listSignals()).toEqual(['received']);
+});
+
+test('a receive that another phone made first turns into "Already received"', async () => {
+  const pilgrims = buildPilgrims(1);
+  const { server } = await startScanningOffline(pilgrims);
+  server.isOffline = false;
+  server.responses[`POST /pilgrims/${pilgrims[0].id}/receive`] = buildErrorResponse(
+    409,
+    'ALREADY_RECEIVED',
+  );
+  await scanCard('C-0');
+  expect(await screen.findByRole('heading', { name: 'Already received' })).toBeOnTheScreen();
 });

@@ -43,13 +43,13 @@ export default function SettingsScreen(): ReactNode {
       />
       <SectionTitle title={t('settings.security')} />
       <RowGroup>
-        {biometricSetting.isEnrolled && (
+        {(biometricSetting.isEnrolled || biometricSetting.isEnabled) && (
           <SwitchRow
             icon="finger-print"
             label={t('settings.biometricUnlock')}
             description={t('settings.biometricUnlockHint')}
             value={biometricSetting.isEnabled === true}
-            onChange={biometricSetting.setEnabled}
+            onChange={(isEnabled) => void biometricSetting.setEnabled(isEnabled)}
           />
         )}
         <ListItem

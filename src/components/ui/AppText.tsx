@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { hasArabicScript } from '../../i18n/bidi';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { getFontStyle, type TextVariant } from '../../theme/typography';
@@ -20,11 +21,15 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors, direction } = useTheme();
 
+  const { children } = textProps;
+  // DM Sans has no Arabic letters, so a name in Arabic script takes the Arabic font in every language.
+  const isArabicScript =
+    direction === 'rtl' || (typeof children === 'string' && hasArabicScript(children));
   return (
     <Text
       {...textProps}
       style={[
-        getFontStyle(variant, direction === 'rtl'),
+        getFontStyle(variant, isArabicScript),
         { color: colors[color], textAlign: align },
         style,
       ]}

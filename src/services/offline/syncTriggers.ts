@@ -1,3 +1,4 @@
+import { isRejectedOp } from '../../domain/pendingOps';
 import { selectActiveStaff } from '../../stores/sessionStore';
 import type { ServiceDependencies } from '../serviceDependencies';
 import type { SyncService } from './syncService';
@@ -26,6 +27,11 @@ export function startSyncTriggers(
     stores.session.subscribe((session, previousSession) => {
       if (selectActiveStaff(session) && !selectActiveStaff(previousSession))
         synchronizeInForeground();
+    }),
+    // A rejection shows that the cache is out of date.
+    stores.pendingOps.subscribe(({ ops }, previousState) => {
+      if (ops.filter(isRejectedOp).length > previousState.ops.filter(isRejectedOp).length)
+        void sync.refreshCaches();
     }),
     stores.connection.subscribe(({ status }, previousConnection) => {
       if (status !== 'online' || previousConnection.status === 'online') return;

@@ -3,43 +3,53 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ScanSignal } from '../../adapters/scanFeedback';
 import type { Pilgrim } from '../../api/generated/api';
 import type { AppServices } from '../appServices';
+import { applyQueuedOps } from './applyQueuedOps';
 import { classifyInput, type CandidateResult, type MissResult } from './classifyInput';
 import { enqueueReceive } from './enqueuePilgrimOps';
 
 const MAX_LISTED_SCANS = 12;
 /** A card can carry two codes, and a hardware scanner can fire twice. */
-const SAME_PILGRIM_TIMEOUT_MS = 3000;
+const SAME_CARD_TIMEOUT_MS = 3000;
 
 export type ScanOutcome =
-  | { kind: 'received' | 'alreadyReceived' | 'otherFlight' | 'notSaved'; pilgrim: Pilgrim }
+  | { kind: 'received'; pilgrim: Pilgrim; idempotencyKey: string }
+  | { kind: 'alreadyReceived' | 'otherFlight' | 'notSaved'; pilgrim: Pilgrim }
   | { kind: 'notFound'; miss: MissResult };
 
 export type Scan = ScanOutcome & { id: number; scannedAtMs: number };
 
-type ScanQuestion = CandidateResult | { kind: 'otherFlight'; pilgrim: Pilgrim };
-
-/** `resolve` takes the pilgrim to receive, or null to skip the scan. */
-export type ScanDecision = ScanQuestion & {
-  resolve: (pilgrim: Pilgrim | null) => void;
+/** A scan that waits for the user's decision; `text` is what was scanned. */
+export type ScanQuestion = (CandidateResult | { kind: 'otherFlight'; pilgrim: Pilgrim }) & {
+  text: string;
 };
 
 interface ScanSessionState {
   /** Newest first. */
   scans: Scan[];
-  decision: ScanDecision | null;
+  /** Oldest first. */
+  questions: ScanQuestion[];
+  pendingLookupCount: number;
 }
 
 export interface ScanSession {
   store: StoreApi<ScanSessionState>;
-  /** Inputs are handled in order. Resolves once this one has its outcome, after any decision. */
-  handleInput: (text: string) => Promise<void>;
+  handleInput: (text: string) => void;
+  /** Takes the pilgrim to receive, or null to skip the scan. */
+  answerQuestion: (question: ScanQuestion, pilgrim: Pilgrim | null) => void;
 }
 
-/** Continuous scanning for one flight: each unambiguous card of that flight is received at once. */
+/**
+ * Continuous scanning for one flight: each unambiguous card of that flight is received at once.
+ * Neither a slow lookup nor an open question holds back the next card.
+ */
 export function createScanSession(services: AppServices, flightId: string): ScanSession {
   const { playSignal } = services.device.scanFeedback;
-  const store = createStore<ScanSessionState>(() => ({ scans: [], decision: null }));
-  const inputMutex = new Mutex();
+  const store = createStore<ScanSessionState>(() => ({
+    scans: [],
+    questions: [],
+    pendingLookupCount: 0,
+  }));
+  const receiveMutex = new Mutex();
 
   function recordScan(outcome: ScanOutcome, signal?: ScanSignal): void {
     if (signal) playSignal(signal);
@@ -51,49 +61,76 @@ export function createScanSession(services: AppServices, flightId: string): Scan
     }));
   }
 
-  async function awaitDecision(question: ScanQuestion): Promise<Pilgrim | null> {
+  function removeQuestion(text: string): void {
+    store.setState(({ questions }) => ({
+      questions: questions.filter((question) => question.text !== text),
+    }));
+  }
+
+  function addQuestion(question: ScanQuestion): void {
     playSignal('needsDecision');
-    const chosenPilgrim = await new Promise<Pilgrim | null>((resolve) =>
-      store.setState({ decision: { ...question, resolve } }),
-    );
-    store.setState({ decision: null });
-    return chosenPilgrim;
+    removeQuestion(question.text);
+    store.setState(({ questions }) => ({ questions: [...questions, question] }));
   }
 
-  function repeatsLastScan(pilgrim: Pilgrim): boolean {
+  /** Returns the pilgrim whose card was probably still in view at `timeMs`. */
+  function findJustReceivedPilgrim(timeMs: number): Pilgrim | undefined {
     const [lastScan] = store.getState().scans;
-    return (
-      lastScan?.kind === 'received' &&
-      lastScan.pilgrim.id === pilgrim.id &&
-      Date.now() - lastScan.scannedAtMs < SAME_PILGRIM_TIMEOUT_MS
-    );
+    if (lastScan?.kind !== 'received') return undefined;
+    return Math.abs(timeMs - lastScan.scannedAtMs) < SAME_CARD_TIMEOUT_MS
+      ? lastScan.pilgrim
+      : undefined;
   }
 
-  async function handlePilgrim(pilgrim: Pilgrim): Promise<void> {
+  async function receiveIfExpected(scannedPilgrim: Pilgrim): Promise<void> {
+    // Another scan may have received the pilgrim since the lookup.
+    const [pilgrim = scannedPilgrim] = applyQueuedOps(services.stores, [scannedPilgrim]);
     if (pilgrim.status !== 'expected') {
-      if (!repeatsLastScan(pilgrim))
+      if (findJustReceivedPilgrim(Date.now())?.id !== pilgrim.id)
         recordScan({ kind: 'alreadyReceived', pilgrim }, 'alreadyReceived');
       return;
     }
-    if (pilgrim.flightId !== flightId && !(await awaitDecision({ kind: 'otherFlight', pilgrim }))) {
-      return recordScan({ kind: 'otherFlight', pilgrim });
-    }
     try {
-      await enqueueReceive(services, pilgrim);
-      recordScan({ kind: 'received', pilgrim }, 'received');
+      const { idempotencyKey } = await enqueueReceive(services, pilgrim);
+      recordScan({ kind: 'received', pilgrim, idempotencyKey }, 'received');
     } catch {
       recordScan({ kind: 'notSaved', pilgrim }, 'notFound');
     }
   }
 
-  async function handleInput(text: string): Promise<void> {
-    const result = await classifyInput(services, { text });
-    if (result.kind === 'match') return handlePilgrim(result.pilgrim);
-    if (result.kind !== 'candidates')
-      return recordScan({ kind: 'notFound', miss: result }, 'notFound');
-    const chosenPilgrim = await awaitDecision(result);
-    if (chosenPilgrim) await handlePilgrim(chosenPilgrim);
+  function receivePilgrim(pilgrim: Pilgrim): void {
+    void receiveMutex.runExclusive(() => receiveIfExpected(pilgrim));
   }
 
-  return { store, handleInput: (text) => inputMutex.runExclusive(() => handleInput(text)) };
+  function handleMatch(text: string, pilgrim: Pilgrim): void {
+    if (pilgrim.status === 'expected' && pilgrim.flightId !== flightId)
+      addQuestion({ kind: 'otherFlight', pilgrim, text });
+    else receivePilgrim(pilgrim);
+  }
+
+  async function handleInput(text: string): Promise<void> {
+    const scannedAtMs = Date.now();
+    store.setState((state) => ({ pendingLookupCount: state.pendingLookupCount + 1 }));
+    const result = await classifyInput(services, { text });
+    store.setState((state) => ({ pendingLookupCount: state.pendingLookupCount - 1 }));
+
+    if (result.kind === 'match') return handleMatch(text, result.pilgrim);
+    if (result.kind === 'candidates') return addQuestion({ ...result, text });
+    const isSecondCodeOnCard =
+      result.kind === 'unrecognized' && findJustReceivedPilgrim(scannedAtMs) !== undefined;
+    if (!isSecondCodeOnCard) recordScan({ kind: 'notFound', miss: result }, 'notFound');
+  }
+
+  function answerQuestion(question: ScanQuestion, pilgrim: Pilgrim | null): void {
+    removeQuestion(question.text);
+    if (question.kind === 'candidates') {
+      if (pilgrim) handleMatch(question.text, pilgrim);
+    } else if (pilgrim) {
+      receivePilgrim(pilgrim);
+    } else {
+      recordScan({ kind: 'otherFlight', pilgrim: question.pilgrim });
+    }
+  }
+
+  return { store, answerQuestion, handleInput: (text) => void handleInput(text) };
 }

@@ -11,7 +11,7 @@ export function BiometricOffer(): ReactNode {
   const { isEnrolled, isEnabled, setEnabled } = useBiometricSetting();
   if (!isEnrolled || isEnabled !== undefined) return null;
   return (
-    <ModalSheet title={t('auth.biometricOfferTitle')} onClose={() => setEnabled(false)}>
+    <ModalSheet title={t('auth.biometricOfferTitle')} onClose={() => void setEnabled(false)}>
       <AppText color="textMuted">{t('auth.biometricOfferMessage')}</AppText>
       <AppButton icon="finger-print" label={t('auth.turnOn')} onPress={() => setEnabled(true)} />
       <AppButton variant="secondary" label={t('auth.notNow')} onPress={() => setEnabled(false)} />

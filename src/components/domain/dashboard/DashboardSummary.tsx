@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getCacheRange } from '../../../../server/src/rules/operationalDay';
 import type { Dashboard } from '../../../api/generated/api';
+import { useAppServices } from '../../../hooks/useAppServices';
 import { useWorkingDate } from '../../../hooks/useDashboard';
 import { usePilgrimCache } from '../../../hooks/usePilgrimCache';
 import { formatProgress } from '../../../i18n/numbers';
@@ -22,9 +24,13 @@ const TILES = [
 
 function useOfflineBadge(date: string): { icon: IconName; label: string } | undefined {
   const { t } = useTranslation();
+  const { clock } = useAppServices();
   const { manifest, downloadProgress } = usePilgrimCache();
   if (date !== useWorkingDate()) return undefined;
-  if (manifest?.isComplete) return { icon: 'cloud-done-outline', label: t('offline.ready') };
+  const coversCurrentArrivals =
+    manifest?.isComplete &&
+    clock.getNow() < getCacheRange(clock.toServerTime(manifest.refreshedAtMs)).end;
+  if (coversCurrentArrivals) return { icon: 'cloud-done-outline', label: t('offline.ready') };
   if (downloadProgress === null)
     return { icon: 'cloud-offline-outline', label: t('offline.notReady') };
   return {

@@ -10,13 +10,23 @@ import { formatRatio } from '../../../i18n/numbers';
 import { layout } from '../../../theme/layout';
 import { AppIcon } from '../../ui/AppIcon';
 import { AppText } from '../../ui/AppText';
+import { InlineAlert } from '../../ui/InlineAlert';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SurfaceCard } from '../../ui/SurfaceCard';
 
 /** The flight's live count; opens the list of who is still expected. */
 export function FlightProgressCard({ flight }: { flight: Flight }): ReactNode {
   const { t } = useTranslation();
-  const pilgrims = useFlightManifest(flight.id).data?.pilgrims ?? [];
+  const pilgrims = useFlightManifest(flight.id).data?.pilgrims;
+  if (!pilgrims)
+    return (
+      <InlineAlert
+        tone="warning"
+        icon="cloud-download-outline"
+        title={t('reception.flightNotDownloaded')}
+        message={t('reception.flightNotDownloadedHint')}
+      />
+    );
   const { receivedCount, expectedCount } = mergeFlightCounts(flight, countPilgrims(pilgrims));
   const count = expectedCount - receivedCount;
   return (

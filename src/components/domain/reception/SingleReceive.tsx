@@ -12,10 +12,11 @@ import {
 } from '../../../services/reception/classifyInput';
 import { AppButton } from '../../ui/AppButton';
 import { InlineAlert } from '../../ui/InlineAlert';
+import { ModalSheet } from '../../ui/ModalSheet';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SurfaceCard } from '../../ui/SurfaceCard';
 import { TextField } from '../../ui/TextField';
-import { CandidateSheet } from './CandidateSheet';
+import { CandidateList } from './CandidateList';
 import { CardScanner } from './CardScanner';
 import { openFoundPilgrim } from './openFoundPilgrim';
 import { useCodeField } from './useCodeField';
@@ -86,11 +87,9 @@ export function SingleReceive(): ReactNode {
         <AppButton label={t('reception.findPilgrim')} onPress={submitText} />
       </SurfaceCard>
       {result?.kind === 'candidates' && (
-        <CandidateSheet
-          candidates={result}
-          onSelect={openPilgrim}
-          onClose={() => setResult(null)}
-        />
+        <ModalSheet title={t('reception.choosePilgrim')} onClose={() => setResult(null)}>
+          <CandidateList candidates={result} onSelect={openPilgrim} />
+        </ModalSheet>
       )}
     </>
   );

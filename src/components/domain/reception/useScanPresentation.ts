@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { Pilgrim } from '../../../api/generated/api';
 import { findCachedPilgrim } from '../../../domain/pilgrimCache';
 import { applyPilgrimOps } from '../../../domain/pilgrimOps';
-import { useEffectiveOps } from '../../../hooks/usePendingOps';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
+import { useEffectiveOps, usePendingOps } from '../../../hooks/usePendingOps';
 import { usePilgrimCache } from '../../../hooks/usePilgrimCache';
 import { useRelativeDates } from '../../../hooks/useRelativeDates';
 import { useUndoReceive } from '../../../hooks/useUndoReceive';
@@ -29,12 +30,14 @@ export interface ScanPresentation {
   undoReceive?: () => Promise<unknown>;
 }
 
-/** Describes a scan by its pilgrim's current state, so that an undone receive shows as undone. */
+/** Describes a scan by its pilgrim's current state, so that an undone or rejected receive shows as such. */
 export function useScanPresentation(outcome: ScanOutcome): ScanPresentation {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { formatRecentTime } = useRelativeDates();
   const describeMiss = useDescribeMiss();
+  const { describeErrorCode } = useErrorMessages();
+  const { rejectedOps } = usePendingOps();
   const cache = usePilgrimCache();
   const opsByRecordId = useEffectiveOps();
   const cachedPilgrim =
@@ -42,14 +45,31 @@ export function useScanPresentation(outcome: ScanOutcome): ScanPresentation {
   const currentPilgrim = cachedPilgrim && applyPilgrimOps(cachedPilgrim, opsByRecordId);
   const undoReceive = useUndoReceive(currentPilgrim);
 
-  const kind = currentPilgrim?.status === 'expected' ? 'undone' : outcome.kind;
-  const status = { ...SCAN_APPEARANCE[kind], label: t(`reception.outcome.${kind}`) };
+  const describeStatus = (kind: keyof typeof SCAN_APPEARANCE): ScanPresentation['status'] => ({
+    ...SCAN_APPEARANCE[kind],
+    label: t(`reception.outcome.${kind}`),
+  });
+  const status = describeStatus(currentPilgrim?.status === 'expected' ? 'undone' : outcome.kind);
   if (outcome.kind === 'notFound') {
     const { title, message } = describeMiss(outcome.miss);
     return { status, title, detail: message };
   }
 
   const { pilgrim } = outcome;
+  const rejection = rejectedOps.find(
+    (op) => outcome.kind === 'received' && op.idempotencyKey === outcome.idempotencyKey,
+  )?.outcome;
+  if (rejection) {
+    return {
+      status: describeStatus(
+        rejection.code === 'ALREADY_RECEIVED' ? 'alreadyReceived' : 'notSaved',
+      ),
+      title: pilgrim.fullName,
+      detail: describeErrorCode(rejection.code, rejection.details),
+      pilgrim,
+    };
+  }
+
   const detailsByKind = {
     received: joinDetails(pilgrim.groupName ?? t('pilgrims.individual')),
     alreadyReceived: joinDetails(
