@@ -84,3 +84,26 @@ test('simultaneous check-ins of one pilgrim into different rooms open one stay',
   const responses = await Promise.all(rooms.map((room) => checkIn(admin, pilgrim, room)));
   expect(countStatuses(responses)).toEqual({ 201: 1, 409: 7 });
 });
+
+async function createFamilyRoomWithMan(admin) {
+  const room = await createTestRoom(admin, { gender: 'family' });
+  await createTestStay(admin, room.id, { gender: 'm', groupName: 'Solo 1' });
+  return room;
+}
+
+test('requiresSameFamily refuses a check-in that mixes unrelated genders', async ({ admin }) => {
+  const room = await createFamilyRoomWithMan(admin);
+  const woman = await createReceivedPilgrim(admin, { gender: 'f', groupName: 'Solo 1' });
+  expect(
+    await admin.post('/stays', { pilgrimId: woman.id, roomId: room.id, requiresSameFamily: true }),
+  ).toMatchObject(matchError(422, 'FAMILY_MISMATCH'));
+});
+
+test('requiresSameFamily refuses a move that mixes unrelated genders', async ({ admin }) => {
+  const room = await createFamilyRoomWithMan(admin);
+  const oldRoom = await createTestRoom(admin, { gender: 'f' });
+  const stay = await createTestStay(admin, oldRoom.id, { gender: 'f', groupName: 'Solo 1' });
+  expect(
+    await admin.post(`/stays/${stay.id}/move`, { roomId: room.id, requiresSameFamily: true }),
+  ).toMatchObject(matchError(422, 'FAMILY_MISMATCH'));
+});

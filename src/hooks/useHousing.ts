@@ -49,11 +49,11 @@ type RoomAssignment = StayInput & { stayId?: string };
 
 export function useAssignRoom(): Mutation<RoomAssignment, Stay> {
   const flushPilgrimOps = useFlushPilgrimOps();
-  return useApiMutation(async (api, { stayId, pilgrimId, roomId }, options) => {
+  return useApiMutation(async (api, { stayId, pilgrimId, ...target }, options) => {
     await flushPilgrimOps([pilgrimId]);
     return stayId
-      ? api.moveStay(stayId, { roomId }, options)
-      : api.checkInPilgrim({ pilgrimId, roomId }, options);
+      ? api.moveStay(stayId, target, options)
+      : api.checkInPilgrim({ pilgrimId, ...target }, options);
   });
 }
 

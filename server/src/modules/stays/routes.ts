@@ -43,7 +43,7 @@ export const stayRoutes = [
     body: moveInputSchema,
     response: staySchema,
     replay: replayCreatedRecord(getStay),
-    handler: (context, { params, body }) => moveStay(context, params.id, body.roomId),
+    handler: (context, { params, body }) => moveStay(context, params.id, body),
   }),
   defineRoute({
     method: 'post',

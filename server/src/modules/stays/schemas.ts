@@ -38,11 +38,19 @@ export const stayListSchema = z.object({ items: z.array(staySchema) }).meta({ id
 export type StayList = z.output<typeof stayListSchema>;
 
 export const stayInputSchema = z
-  .object({ pilgrimId: idSchema, roomId: idSchema })
+  .object({
+    pilgrimId: idSchema,
+    roomId: idSchema,
+    requiresSameFamily: z
+      .boolean()
+      .optional()
+      .describe('If true, mixing unrelated genders fails with FAMILY_MISMATCH. Default: false'),
+  })
   .meta({ id: 'StayInput' });
 export type StayInput = z.output<typeof stayInputSchema>;
 
-export const moveInputSchema = z.object({ roomId: idSchema }).meta({ id: 'MoveInput' });
+export const moveInputSchema = stayInputSchema.omit({ pilgrimId: true }).meta({ id: 'MoveInput' });
+export type MoveInput = z.output<typeof moveInputSchema>;
 
 export const stayQuerySchema = searchQuerySchema.extend({
   hotelId: idSchema.optional(),

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { mixesUnrelatedGenders } from '../../../../server/src/rules/roomEligibility';
+import { hasErrorCode } from '../../../api/errors';
 import type { Pilgrim } from '../../../api/generated/api';
 import type { RoomOption } from '../../../domain/roomOptions';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
@@ -21,7 +21,7 @@ import { useHousingLabels } from './useHousingLabels';
 interface RoomConfirmationProps {
   pilgrim: Pilgrim;
   hotel: SelectedHotel;
-  /** The room as it was when the user chose it; the server has the last word on its beds. */
+  /** The room as it was when the user chose it; the server validates its current occupancy. */
   option: RoomOption;
   /** The stay to move; undefined for a check-in. */
   stayId: string | undefined;
@@ -43,14 +43,19 @@ export function RoomConfirmation({
   const mixedGenderDialog = useDisclosure();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
-  async function saveAssignment(): Promise<void> {
+  async function saveAssignment({
+    requiresSameFamily,
+  }: {
+    requiresSameFamily: boolean;
+  }): Promise<void> {
     setFailureMessage(null);
     try {
-      await assignRoom({ pilgrimId: pilgrim.id, roomId: room.id, stayId });
+      await assignRoom({ pilgrimId: pilgrim.id, roomId: room.id, stayId, requiresSameFamily });
       showToast(t('housing.assignedToast', { name: pilgrim.fullName, number: room.number }));
       navigateBack();
     } catch (error) {
-      setFailureMessage(describeError(error));
+      if (hasErrorCode(error, 'FAMILY_MISMATCH')) mixedGenderDialog.open();
+      else setFailureMessage(describeError(error));
     }
   }
 
@@ -67,16 +72,14 @@ export function RoomConfirmation({
       <AppButton
         label={t(stayId ? 'housing.confirmMove' : 'housing.confirmCheckIn')}
         isDisabled={refusal !== null}
-        onPress={
-          mixesUnrelatedGenders(room.occupants, pilgrim) ? mixedGenderDialog.open : saveAssignment
-        }
+        onPress={() => saveAssignment({ requiresSameFamily: true })}
       />
       {mixedGenderDialog.isOpen && (
         <ConfirmDialog
           title={t('housing.mixedGenderTitle')}
           message={t('housing.mixedGenderMessage', { name: pilgrim.fullName, number: room.number })}
           confirmLabel={t('housing.mixedGenderConfirm')}
-          onConfirm={saveAssignment}
+          onConfirm={() => saveAssignment({ requiresSameFamily: false })}
           onClose={mixedGenderDialog.close}
         />
       )}
