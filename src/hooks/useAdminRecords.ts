@@ -5,6 +5,8 @@ import type {
   FlightInput,
   FlightPatch,
   Guide,
+  GuideAssignment,
+  GuideAssignmentResult,
   GuideInput,
   Hotel,
   HotelInput,
@@ -105,4 +107,8 @@ export function useUpdateFlight(id: string): Mutation<FlightPatch, Flight> {
 
 export function useCreateRoomRange(): Mutation<RoomRangeInput, RoomRangeResult> {
   return useApiMutation((api, input, options) => api.createRoomRange(input, options));
+}
+
+export function useAssignGuide(group: GuideAssignment): Mutation<string, GuideAssignmentResult> {
+  return useApiMutation((api, guideId) => api.assignGuide(guideId, group));
 }

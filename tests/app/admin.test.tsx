@@ -79,3 +79,22 @@ test('a range over the limit names the limit', async () => {
   await pressButton('Save');
   expect(await screen.findByText('Add at most 2,000 rooms at a time')).toBeOnTheScreen();
 });
+
+test("an admin assigns a guide to a group from its flight's list", async () => {
+  const assignGuide = jest.fn(() => ({ pilgrimCount: 1 }));
+  await renderScreen(`/flights/${TEST_FLIGHT.id}`, {
+    staff: buildStaff({ role: 'admin' }),
+    pilgrims: [buildPilgrim({ groupName: 'Solo 1' })],
+    responses: {
+      'GET /guides': buildPage([{ id: 'g1', name: 'Hendra', onDutyDate: '2027-04-21' }]),
+      'POST /guides/g1/assign': assignGuide,
+    },
+  });
+  await pressButton('Choose a guide for Solo 1');
+  await pressText('Hendra');
+  await screen.findByText('Hendra is now the guide of Solo 1');
+  expect(assignGuide.mock.calls[0][0].body).toEqual({
+    flightId: TEST_FLIGHT.id,
+    groupName: 'Solo 1',
+  });
+});

@@ -5,6 +5,10 @@ import { PILGRIM_STATUSES } from '../../../server/src/rules/enums';
 import type { Pilgrim, PilgrimStatus } from '../../../src/api/generated/api';
 import { AppScreen } from '../../../src/components/domain/common/AppScreen';
 import { DataList } from '../../../src/components/domain/common/DataList';
+import {
+  AssignGuideSheet,
+  type FlightGroup,
+} from '../../../src/components/domain/flights/AssignGuideSheet';
 import { FlightSummary } from '../../../src/components/domain/flights/FlightSummary';
 import { GroupHeader } from '../../../src/components/domain/flights/GroupHeader';
 import { PilgrimListItem } from '../../../src/components/domain/pilgrims/PilgrimListItem';
@@ -28,6 +32,7 @@ export default function FlightScreen(): ReactNode {
     PILGRIM_STATUSES.find((knownStatus) => knownStatus === params.status),
   );
   const [search, setSearch] = useState('');
+  const [editedGroup, setEditedGroup] = useState<FlightGroup | null>(null);
   const source = useFlightManifest(params.id);
   const { flight, pilgrims = [] } = source.data ?? {};
 
@@ -75,7 +80,10 @@ export default function FlightScreen(): ReactNode {
         sections={{
           getKey: getGroupKey,
           renderHeader: (pilgrim) => (
-            <GroupHeader members={groups.get(getGroupKey(pilgrim)) ?? []} />
+            <GroupHeader
+              members={groups.get(getGroupKey(pilgrim)) ?? []}
+              onAssignGuide={setEditedGroup}
+            />
           ),
         }}
         getItemKey={(pilgrim) => pilgrim.id}
@@ -96,6 +104,7 @@ export default function FlightScreen(): ReactNode {
               }
         }
       />
+      {editedGroup && <AssignGuideSheet group={editedGroup} onClose={() => setEditedGroup(null)} />}
     </AppScreen>
   );
 }

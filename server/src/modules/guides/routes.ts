@@ -1,10 +1,20 @@
 import { deleteRecord, updateRecord } from '../../db/records.ts';
 import { guides } from '../../db/schema/index.ts';
 import { defineResourceRoutes } from '../../http/defineResourceRoutes.ts';
-import { guideInputSchema, guidePatchSchema, guideQuerySchema, guideSchema } from './schemas.ts';
+import { defineRoute } from '../../http/defineRoute.ts';
+import { idParamsSchema } from '../../http/fieldSchemas.ts';
+import { assignGuide } from './assignGuide.ts';
+import {
+  guideAssignmentResultSchema,
+  guideAssignmentSchema,
+  guideInputSchema,
+  guidePatchSchema,
+  guideQuerySchema,
+  guideSchema,
+} from './schemas.ts';
 import { createGuide, getGuide, listGuides } from './service.ts';
 
-export const guideRoutes = defineResourceRoutes({
+const resourceRoutes = defineResourceRoutes({
   path: '/guides',
   name: 'Guide',
   pluralName: 'Guides',
@@ -21,3 +31,20 @@ export const guideRoutes = defineResourceRoutes({
   updateRecord: ({ db }, id, patch) => updateRecord(db, guides, id, patch),
   deleteRecord: ({ db }, id) => deleteRecord(db, guides, id),
 });
+
+export const guideRoutes = [
+  ...resourceRoutes,
+  defineRoute({
+    method: 'post',
+    path: '/guides/{id}/assign',
+    operationId: 'assignGuide',
+    summary: 'Assign a guide to every pilgrim of one group on one flight',
+    role: 'admin',
+    params: idParamsSchema,
+    body: guideAssignmentSchema,
+    response: guideAssignmentResultSchema,
+    handler: async ({ db }, { params, body }) => ({
+      pilgrimCount: await assignGuide(db, params.id, body),
+    }),
+  }),
+];

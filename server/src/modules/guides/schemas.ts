@@ -29,3 +29,12 @@ export const guidePatchSchema = guideInputSchema.partial().meta({ id: 'GuidePatc
 
 export const guideQuerySchema = searchQuerySchema.extend({ onDutyDate: dateSchema.optional() });
 export type GuideQuery = z.output<typeof guideQuerySchema>;
+
+export const guideAssignmentSchema = z
+  .object({ flightId: idSchema, groupName: nameSchema })
+  .meta({ id: 'GuideAssignment' });
+export type GuideAssignment = z.output<typeof guideAssignmentSchema>;
+
+export const guideAssignmentResultSchema = z
+  .object({ pilgrimCount: z.int() })
+  .meta({ id: 'GuideAssignmentResult' });

@@ -2,14 +2,10 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Pilgrim } from '../../../api/generated/api';
-import { useGuideList } from '../../../hooks/useAdminRecords';
-import type { DataSource } from '../../../hooks/useApiQuery';
-import { useFormatters } from '../../../i18n/useFormatters';
-import type { Option } from '../../ui/OptionSheet';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SegmentedField } from '../../ui/SegmentedField';
 import { SelectField } from '../../ui/SelectField';
-import { toOptionSource, useFlightOptions } from '../common/recordOptions';
+import { useFlightOptions, useGuideOptions } from '../common/recordOptions';
 import { DateTimeField } from '../forms/DateTimeField';
 import { FormField } from '../forms/FormField';
 import { FormTextField } from '../forms/FormTextField';
@@ -19,15 +15,6 @@ import { SwitchField } from '../forms/SwitchField';
 import { AdminFormScreen } from './AdminFormScreen';
 import { useEnumOptions } from './useEnumOptions';
 import { usePilgrimForm } from './usePilgrimForm';
-
-function useGuideOptions(search: string): DataSource<Option[]> {
-  const { formatDate } = useFormatters();
-  return toOptionSource(useGuideList({ search }), (guide) => ({
-    value: guide.id,
-    label: guide.name,
-    description: formatDate(guide.onDutyDate, 'fullDate'),
-  }));
-}
 
 export function PilgrimForm({ pilgrim }: { pilgrim?: Pilgrim }): ReactNode {
   const { t } = useTranslation();

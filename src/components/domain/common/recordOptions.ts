@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useGuideList } from '../../../hooks/useAdminRecords';
 import type { DataSource } from '../../../hooks/useApiQuery';
 import { useWorkingDate } from '../../../hooks/useDashboard';
 import { useFlightList } from '../../../hooks/useFlights';
@@ -44,5 +45,14 @@ export function useTeamOptions(search: string): DataSource<Option[]> {
     value: team.id,
     label: team.name,
     description: t('common.memberCount', { count: team.memberCount }),
+  }));
+}
+
+export function useGuideOptions(search: string): DataSource<Option[]> {
+  const { formatDate } = useFormatters();
+  return toOptionSource(useGuideList({ search }), (guide) => ({
+    value: guide.id,
+    label: guide.name,
+    description: formatDate(guide.onDutyDate, 'fullDate'),
   }));
 }
