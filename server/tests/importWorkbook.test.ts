@@ -49,3 +49,40 @@ test('refuses a sheet with a cell far outside the limits', async ({ admin }) => 
     matchError(422, 'IMPORT_LIMIT_EXCEEDED'),
   );
 });
+
+function buildMergedWorkbook(rows: string[][], mergedRange: string) {
+  const rowTags = rows.map((cells, rowIndex) => {
+    const cellTags = cells.map(
+      (text, columnIndex) =>
+        text &&
+        `<c r="${'AB'[columnIndex]}${rowIndex + 1}" t="inlineStr"><is><t>${text}</t></is></c>`,
+    );
+    return `<row r="${rowIndex + 1}">${cellTags.join('')}</row>`;
+  });
+  const mergeTag = `<mergeCells><mergeCell ref="${mergedRange}"/></mergeCells>`;
+  return replaceFirstSheet(
+    strToU8(`<worksheet><sheetData>${rowTags.join('')}</sheetData>${mergeTag}</worksheet>`),
+  );
+}
+
+test('fills a merged cell into the rows of its range that have other content', async ({
+  admin,
+}) => {
+  const rows = [[], ['Siti', 'Solo 1'], ['Dewi'], [], ['Agus'], ['Budi']];
+  const [sheet] = (await readWorkbook(admin, buildMergedWorkbook(rows, 'B2:B5'))).body.sheets;
+  expect(sheet.rows.map(([, groupName]) => groupName)).toEqual([
+    '',
+    'Solo 1',
+    'Solo 1',
+    '',
+    'Solo 1',
+    '',
+  ]);
+});
+
+test('filled merged cells count toward the 100 MB limit', async ({ admin }) => {
+  const rows = [['Siti', 'x'.repeat(30_000)], ...Array(4000).fill(['Dewi'])];
+  expect(await readWorkbook(admin, buildMergedWorkbook(rows, 'B1:B1048576'))).toMatchObject(
+    matchError(422, 'IMPORT_WORKBOOK_TOO_LARGE'),
+  );
+});

@@ -4,6 +4,7 @@ import { ApiError } from '../../http/apiError.ts';
 import { MAX_SHEET_ROWS } from '../../rules/importLimits.ts';
 import { MAX_IMPORT_COLUMNS, MAX_WORKBOOK_INFLATED_BYTES } from '../../rules/limits.ts';
 import { DAY_MS, MINUTE_MS } from '../../rules/operationalDay.ts';
+import { fillMergedCells, listMergedRanges, toColumnNumber } from './mergedCells.ts';
 import type { Workbook } from './schemas.ts';
 import { createLimitError } from './table/readTable.ts';
 
@@ -12,35 +13,40 @@ const FILLED_CELL_TAG = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
 /** Excel stores a time of day as a date at its epoch, which is in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
 
-function toColumnNumber(columnLetters: string): number {
-  return [...columnLetters].reduce((total, letter) => total * 26 + parseInt(letter, 36) - 9, 0);
+function assertInflatedSize(inflatedBytes: number): void {
+  const maxBytes = MAX_WORKBOOK_INFLATED_BYTES;
+  if (inflatedBytes > maxBytes) {
+    throw new ApiError(
+      'IMPORT_WORKBOOK_TOO_LARGE',
+      `Workbook inflates past the limit: maxBytes=${maxBytes}`,
+      { maxBytes },
+    );
+  }
+}
+
+/** Inflates the sheets and the files that list them. `inflatedBytes` covers the whole archive. */
+function unzipWorkbook(content: Uint8Array): {
+  xmlByPath: Map<string, string>;
+  inflatedBytes: number;
+} {
+  let inflatedBytes = 0;
+  // fflate inflates an entry into a buffer of its declared size, so a false size cannot evade this.
+  const files = unzipSync(content, {
+    filter({ name, originalSize }) {
+      inflatedBytes += originalSize;
+      assertInflatedSize(inflatedBytes);
+      return name.includes('worksheets/') || name.includes('workbook.xml');
+    },
+  });
+  const xmlByPath = new Map(Object.entries(files).map(([name, bytes]) => [name, strFromU8(bytes)]));
+  return { xmlByPath, inflatedBytes };
 }
 
 /** Runs before parsing, because the parser pads each sheet to the rectangle of its farthest cell. */
-function assertWithinLimits(content: Uint8Array): void {
-  let inflatedBytes = 0;
-  // fflate inflates an entry into a buffer of its declared size, so a false size cannot evade this.
-  const sheetFiles = unzipSync(content, {
-    filter({ name, originalSize }) {
-      inflatedBytes += originalSize;
-      if (inflatedBytes > MAX_WORKBOOK_INFLATED_BYTES) {
-        const maxBytes = MAX_WORKBOOK_INFLATED_BYTES;
-        throw new ApiError(
-          'IMPORT_WORKBOOK_TOO_LARGE',
-          `Workbook inflates past the limit: maxBytes=${maxBytes}`,
-          { maxBytes },
-        );
-      }
-      return name.includes('worksheets/');
-    },
-  });
-  for (const sheetFile of Object.values(sheetFiles)) {
-    for (const [, columnLetters = '', rowNumber] of strFromU8(sheetFile).matchAll(
-      FILLED_CELL_TAG,
-    )) {
-      if (toColumnNumber(columnLetters) > MAX_IMPORT_COLUMNS || Number(rowNumber) > MAX_SHEET_ROWS)
-        throw createLimitError();
-    }
+function assertCellsWithinLimits(xml: string): void {
+  for (const [, columnLetters = '', rowNumber] of xml.matchAll(FILLED_CELL_TAG)) {
+    if (toColumnNumber(columnLetters) > MAX_IMPORT_COLUMNS || Number(rowNumber) > MAX_SHEET_ROWS)
+      throw createLimitError();
   }
 }
 
@@ -73,13 +79,16 @@ function toTextRows(sheetData: SheetData): string[][] {
 /** Returns each non-empty sheet as the cells that its CSV export would hold. */
 export async function readWorkbook(content: Uint8Array<ArrayBuffer>): Promise<Workbook> {
   try {
-    assertWithinLimits(content);
-    const sheets = await readXlsxFile(new Blob([content]));
-    return {
-      sheets: sheets
-        .filter(({ data }) => data.length > 0)
-        .map(({ sheet, data }) => ({ name: sheet, rows: toTextRows(data) })),
-    };
+    const { xmlByPath, inflatedBytes } = unzipWorkbook(content);
+    for (const xml of xmlByPath.values()) assertCellsWithinLimits(xml);
+    const parsedSheets = await readXlsxFile(new Blob([content]));
+    const sheets = parsedSheets.map(({ sheet, data }) => ({ name: sheet, rows: toTextRows(data) }));
+    const rangesBySheet = listMergedRanges(xmlByPath);
+    let addedBytes = 0;
+    for (const [sheetIndex, { rows }] of sheets.entries())
+      addedBytes += fillMergedCells(rows, rangesBySheet[sheetIndex] ?? []);
+    assertInflatedSize(inflatedBytes + addedBytes);
+    return { sheets: sheets.filter(({ rows }) => rows.length > 0) };
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw new ApiError(
