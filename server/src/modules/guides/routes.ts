@@ -43,6 +43,11 @@ export const guideRoutes = [
     params: idParamsSchema,
     body: guideAssignmentSchema,
     response: guideAssignmentResultSchema,
+    replay: {
+      saveResult: (result) => result,
+      loadResponse: (_context, _input, savedResult) =>
+        guideAssignmentResultSchema.parseAsync(savedResult),
+    },
     handler: async ({ db }, { params, body }) => ({
       pilgrimCount: await assignGuide(db, params.id, body),
     }),

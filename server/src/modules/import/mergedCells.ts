@@ -38,7 +38,6 @@ export function listMergedRanges(xmlByPath: Map<string, string>): MergedRange[][
   const sheetTags = getXml('workbook.xml').match(SHEET_TAG) ?? [];
   return sheetTags
     .map((tag) => targetsById.get(getAttribute(tag, 'id')) ?? '')
-    .filter((target) => target.includes('worksheets/'))
     .map((target) => parseMergedRanges(getXml(target)));
 }
 
