@@ -1,4 +1,4 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { buildPage, buildPilgrim } from '../support/builders';
 import {
   buildHotelResponses,
@@ -59,4 +59,30 @@ test('a swap offers only pilgrims whose room suits both', async () => {
 test('a swap of a closed stay says that the pilgrim has left', async () => {
   await renderSwap('closed-stay');
   expect(await screen.findByText('This pilgrim has left that room')).toBeOnTheScreen();
+});
+
+describe('a sheet inside a sheet', () => {
+  const listModals = () => screen.container.queryAll((element) => element.type === 'Modal');
+
+  beforeEach(async () => {
+    await renderHotel();
+    await pressButton('Room 503 · Men · 1 of 2');
+    await pressButton(/^Agus Salim/);
+    await pressButton('Check out');
+    await screen.findByRole('button', { name: 'Confirm check-out' });
+  });
+
+  test('shares one native modal', () => {
+    expect(listModals()).toHaveLength(1);
+  });
+
+  test('hides the covered sheet from screen readers', () => {
+    expect(screen.queryByRole('button', { name: 'Check out' })).toBeNull();
+  });
+
+  test('is the only one that Android Back closes', async () => {
+    await fireEvent(listModals()[0], 'requestClose');
+    expect(screen.queryByRole('button', { name: 'Confirm check-out' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Check out' })).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,13 @@
-import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useId,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,27 +29,24 @@ interface ModalSheetProps extends PropsWithChildren {
   isScrollable?: boolean;
 }
 
-/** Open while mounted. iOS shows one modal per parent: mount a second sheet inside the first. */
-export function ModalSheet({
+/** Adds or updates the nested sheet `id`, or removes it if `props` is null. */
+type SetNestedSheet = (id: string, props: ModalSheetProps | null) => void;
+
+const SheetHostContext = createContext<SetNestedSheet | null>(null);
+
+function SheetLayer({
   title,
   onClose,
   isTall,
   isScrollable = true,
+  isCovered,
   children,
-}: ModalSheetProps): ReactNode {
+}: ModalSheetProps & { isCovered: boolean }): ReactNode {
   const { t } = useTranslation();
   const { colors, direction } = useTheme();
   const insets = useSafeAreaInsets();
-  const isHidden = use(ModalsHiddenContext);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      visible={!isHidden}
-      onRequestClose={onClose}
-    >
+    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -76,8 +82,53 @@ export function ModalSheet({
           )}
         </View>
       </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Draws a sheet and those nested in it in one native modal: iOS can freeze if two close together. */
+function SheetHost(props: ModalSheetProps): ReactNode {
+  const hostId = useId();
+  const isHidden = use(ModalsHiddenContext);
+  const [nestedSheets, setNestedSheets] = useState(new Map<string, ModalSheetProps>());
+  const setNestedSheet = useCallback<SetNestedSheet>((id, sheetProps) => {
+    setNestedSheets((currentSheets) => {
+      const updatedSheets = new Map(currentSheets);
+      if (sheetProps) updatedSheets.set(id, sheetProps);
+      else updatedSheets.delete(id);
+      return updatedSheets;
+    });
+  }, []);
+  const sheets: [string, ModalSheetProps][] = [[hostId, props], ...nestedSheets];
+  const topSheet = [...nestedSheets.values()].at(-1) ?? props;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      visible={!isHidden}
+      onRequestClose={topSheet.onClose}
+    >
+      <SheetHostContext value={setNestedSheet}>
+        {sheets.map(([id, sheet]) => (
+          <SheetLayer key={id} {...sheet} isCovered={sheet !== topSheet} />
+        ))}
+      </SheetHostContext>
     </Modal>
   );
+}
+
+/**
+ * Open while mounted. Inside another sheet, it is drawn over that sheet one commit later, so keep a
+ * text field's state in a component within `children`: a delayed `value` would reset the caret.
+ */
+export function ModalSheet(props: ModalSheetProps): ReactNode {
+  const id = useId();
+  const setNestedSheet = use(SheetHostContext);
+  useLayoutEffect(() => setNestedSheet?.(id, props), [setNestedSheet, id, props]);
+  useLayoutEffect(() => () => setNestedSheet?.(id, null), [setNestedSheet, id]);
+  return setNestedSheet ? null : <SheetHost {...props} />;
 }
 
 const styles = StyleSheet.create({

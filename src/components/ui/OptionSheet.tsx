@@ -24,17 +24,15 @@ interface OptionSheetProps<TValue extends string> {
   onClose: () => void;
 }
 
-/** Picks one of a fixed list of options. For records on the server, use `RecordSheet`. */
-export function OptionSheet<TValue extends string>({
-  title,
+function OptionList<TValue extends string>({
+  isSearchable,
   options,
   value,
   onSelect,
   onClose,
-}: OptionSheetProps<TValue>): ReactNode {
+}: Omit<OptionSheetProps<TValue>, 'title'> & { isSearchable: boolean }): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const isSearchable = options.length > MAX_UNSEARCHABLE_OPTIONS;
   const searchKey = toComparisonKey(search) ?? '';
   const matches = options.filter(({ label, description = '' }) =>
     toComparisonKey(`${label} ${description}`)?.includes(searchKey),
@@ -46,7 +44,7 @@ export function OptionSheet<TValue extends string>({
   }
 
   return (
-    <ModalSheet title={title} onClose={onClose} isTall={isSearchable} isScrollable={false}>
+    <>
       {isSearchable && (
         <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
       )}
@@ -66,6 +64,24 @@ export function OptionSheet<TValue extends string>({
           </GroupedRow>
         )}
       />
+    </>
+  );
+}
+
+/** Picks one of a fixed list of options. For records on the server, use `RecordSheet`. */
+export function OptionSheet<TValue extends string>({
+  title,
+  ...listProps
+}: OptionSheetProps<TValue>): ReactNode {
+  const isSearchable = listProps.options.length > MAX_UNSEARCHABLE_OPTIONS;
+  return (
+    <ModalSheet
+      title={title}
+      onClose={listProps.onClose}
+      isTall={isSearchable}
+      isScrollable={false}
+    >
+      <OptionList {...listProps} isSearchable={isSearchable} />
     </ModalSheet>
   );
 }

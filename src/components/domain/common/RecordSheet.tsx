@@ -22,15 +22,13 @@ interface RecordSheetProps {
   onClose: () => void;
 }
 
-/** Picks among the server's records, with search and paging. */
-export function RecordSheet({
-  title,
+function RecordList({
   useOptions,
   selectedIds,
   role = 'radio',
   onSelect,
   onClose,
-}: RecordSheetProps): ReactNode {
+}: Omit<RecordSheetProps, 'title'>): ReactNode {
   const { t } = useTranslation();
   const { search, fieldProps } = useSearchText();
   const source = useOptions(search);
@@ -41,7 +39,7 @@ export function RecordSheet({
   }
 
   return (
-    <ModalSheet title={title} onClose={onClose} isTall isScrollable={false}>
+    <>
       <SearchField label={t('common.search')} {...fieldProps} />
       <DataList
         source={source}
@@ -59,6 +57,15 @@ export function RecordSheet({
         )}
       />
       {role === 'checkbox' && <AppButton label={t('common.done')} onPress={onClose} />}
+    </>
+  );
+}
+
+/** Picks among the server's records, with search and paging. */
+export function RecordSheet({ title, ...listProps }: RecordSheetProps): ReactNode {
+  return (
+    <ModalSheet title={title} onClose={listProps.onClose} isTall isScrollable={false}>
+      <RecordList {...listProps} />
     </ModalSheet>
   );
 }
