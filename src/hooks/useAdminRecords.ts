@@ -24,6 +24,7 @@ import type {
 } from '../api/generated/api';
 import { useApiMutation, type Mutation } from './useApiMutation';
 import { useApiQuery, usePagedQuery, type DataSource } from './useApiQuery';
+import { useSaveRecord, type SaveRecord } from './useSaveRecord';
 
 const DELETE_OPERATIONS = {
   flights: 'deleteFlight',
@@ -65,40 +66,28 @@ export function useDeleteRecord(resource: AdminResource): Mutation<string, void>
 
 // Each of these updates the record with `id`, or creates one without it.
 
-export function useSaveFlight(id?: string): Mutation<FlightInput, Flight> {
-  return useApiMutation((api, input, options) =>
-    id ? api.updateFlight(id, input) : api.createFlight(input, options),
-  );
+export function useSaveFlight(id?: string): SaveRecord<FlightInput, Flight> {
+  return useSaveRecord(id, (api) => ({ create: api.createFlight, update: api.updateFlight }));
 }
 
-export function useSavePilgrim(id?: string): Mutation<PilgrimInput, Pilgrim> {
-  return useApiMutation((api, input, options) =>
-    id ? api.updatePilgrim(id, input) : api.createPilgrim(input, options),
-  );
+export function useSavePilgrim(id?: string): SaveRecord<PilgrimInput, Pilgrim> {
+  return useSaveRecord(id, (api) => ({ create: api.createPilgrim, update: api.updatePilgrim }));
 }
 
-export function useSaveHotel(id?: string): Mutation<HotelInput, Hotel> {
-  return useApiMutation((api, input, options) =>
-    id ? api.updateHotel(id, input) : api.createHotel(input, options),
-  );
+export function useSaveHotel(id?: string): SaveRecord<HotelInput, Hotel> {
+  return useSaveRecord(id, (api) => ({ create: api.createHotel, update: api.updateHotel }));
 }
 
-export function useSaveRoom(id?: string): Mutation<RoomInput, Room> {
-  return useApiMutation((api, input, options) =>
-    id ? api.updateRoom(id, input) : api.createRoom(input, options),
-  );
+export function useSaveRoom(id?: string): SaveRecord<RoomInput, Room> {
+  return useSaveRecord(id, (api) => ({ create: api.createRoom, update: api.updateRoom }));
 }
 
-export function useSaveTeam(id?: string): Mutation<TeamInput, Team> {
-  return useApiMutation((api, input, options) =>
-    id ? api.updateTeam(id, input) : api.createTeam(input, options),
-  );
+export function useSaveTeam(id?: string): SaveRecord<TeamInput, Team> {
+  return useSaveRecord(id, (api) => ({ create: api.createTeam, update: api.updateTeam }));
 }
 
-export function useSaveGuide(id?: string): Mutation<GuideInput, Guide> {
-  return useApiMutation((api, input, options) =>
-    id ? api.updateGuide(id, input) : api.createGuide(input, options),
-  );
+export function useSaveGuide(id?: string): SaveRecord<GuideInput, Guide> {
+  return useSaveRecord(id, (api) => ({ create: api.createGuide, update: api.updateGuide }));
 }
 
 export function useUpdateFlight(id: string): Mutation<FlightPatch, Flight> {

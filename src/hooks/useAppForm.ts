@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import {
   useForm,
   type Control,
@@ -11,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ApiRequestError } from '../api/errors';
 import type { ErrorCode } from '../api/generated/api';
+import { pickChangedFields } from '../domain/changedFields';
 import { useErrorMessages } from './useErrorMessages';
 
 const serverFieldErrorsSchema = z.array(z.object({ field: z.string() })).catch([]);
@@ -18,7 +20,8 @@ const serverFieldErrorsSchema = z.array(z.object({ field: z.string() })).catch([
 interface AppFormOptions<TValues extends FieldValues, TOutput> {
   schema: z.ZodType<TOutput, TValues>;
   defaultValues: NoInfer<DefaultValues<TValues>>;
-  onSubmit: (values: TOutput) => Promise<unknown>;
+  /** An update sends only `changes`, so that it keeps what others saved while the form was open. */
+  onSubmit: (values: TOutput, changes: NoInfer<Partial<TOutput>>) => Promise<unknown>;
   /** Shows these server errors beside a field instead of above the button. */
   fieldsByErrorCode?: Partial<Record<ErrorCode, NoInfer<Path<TValues>>>>;
 }
@@ -44,6 +47,7 @@ export function useAppForm<TValues extends FieldValues, TOutput>(
     resolver: zodResolver(options.schema),
     defaultValues: options.defaultValues,
   });
+  const [initialValues] = useState(() => options.schema.safeParse(options.defaultValues).data);
   const { errors, isDirty, isSubmitting } = form.formState;
 
   function isFormField(name: string): name is Path<TValues> {
@@ -67,7 +71,7 @@ export function useAppForm<TValues extends FieldValues, TOutput>(
     let isSaved = false;
     await form.handleSubmit(async (values) => {
       try {
-        await options.onSubmit(values);
+        await options.onSubmit(values, pickChangedFields(values, initialValues));
         isSaved = true;
       } catch (error) {
         showSubmitError(error);

@@ -11,6 +11,7 @@ import { QUERY_SCOPES } from '../api/queryScopes';
 import { useApiMutation, type Mutation } from './useApiMutation';
 import { useApiQuery, usePagedQuery, type DataSource } from './useApiQuery';
 import { useAppServices } from './useAppServices';
+import { useSaveRecord, type SaveRecord } from './useSaveRecord';
 
 export function useMeetingList(period: MeetingPeriod): DataSource<Meeting[]> {
   return usePagedQuery([QUERY_SCOPES.meetings, 'list', period], (api, cursor) =>
@@ -25,10 +26,11 @@ export function useMeeting(meetingId: string): DataSource<MeetingDetail> {
 /** Without `meetingId` the mutation creates a meeting. */
 export function useSaveMeeting(
   meetingId: string | undefined,
-): Mutation<MeetingInput, MeetingDetail> {
-  return useApiMutation((api, input: MeetingInput, options) =>
-    meetingId ? api.updateMeeting(meetingId, input) : api.createMeeting(input, options),
-  );
+): SaveRecord<MeetingInput, MeetingDetail> {
+  return useSaveRecord(meetingId, (api) => ({
+    create: api.createMeeting,
+    update: api.updateMeeting,
+  }));
 }
 
 export function useChangeMeetingStatus(meetingId: string): Mutation<MeetingStatus, MeetingDetail> {

@@ -26,6 +26,7 @@ import { useApiQuery, usePagedQuery, type DataSource } from './useApiQuery';
 import { useAppServices } from './useAppServices';
 import { useEffectiveOps } from './usePendingOps';
 import { useCacheSource } from './usePilgrimCache';
+import { useSaveRecord, type SaveRecord } from './useSaveRecord';
 import { useCurrentStaff } from './useSession';
 
 function toQueryParams({ kind, status, assigneeId }: TaskFilters): GetTaskSummaryParams {
@@ -147,10 +148,8 @@ export function useChangeTaskStatus(task: Task): Mutation<TaskStatus, PendingOp>
 }
 
 /** Without `taskId` the mutation creates a task. */
-export function useSaveTask(taskId: string | undefined): Mutation<TaskInput, TaskDetail> {
-  return useApiMutation((api, input: TaskInput, options) =>
-    taskId ? api.updateTask(taskId, input) : api.createTask(input, options),
-  );
+export function useSaveTask(taskId: string | undefined): SaveRecord<TaskInput, TaskDetail> {
+  return useSaveRecord(taskId, (api) => ({ create: api.createTask, update: api.updateTask }));
 }
 
 export function useCommentOnTask(taskId: string): Mutation<TaskCommentInput, TaskDetail> {

@@ -40,7 +40,7 @@ export function FlightUpdateSheet({ flight, onClose }: FlightUpdateSheetProps): 
       status: flight.status,
       estimatedArrival: flight.estimatedArrival ? new Date(flight.estimatedArrival) : null,
     },
-    onSubmit: (patch) => updateFlight(patch),
+    onSubmit: (_values, changes) => updateFlight(changes),
   });
 
   async function submitAndClose(): Promise<void> {

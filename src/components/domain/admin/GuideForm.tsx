@@ -29,7 +29,7 @@ export function GuideForm({ guide }: { guide?: Guide }): ReactNode {
       phone: guide?.phone ?? '',
       onDutyDate: guide ? getDayRange(guide.onDutyDate).start : null,
     },
-    onSubmit: (input) => saveGuide(input),
+    onSubmit: (input, changes) => saveGuide(input, changes),
   });
   return (
     <AdminFormScreen resource="guides" form={form} record={guide}>

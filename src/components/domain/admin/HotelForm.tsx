@@ -22,8 +22,8 @@ export function HotelForm({ hotel }: { hotel?: Hotel }): ReactNode {
   const form = useAppForm({
     schema: z.object({ name: rules.requiredName, city: rules.requireChoice<City>() }),
     defaultValues: { name: hotel?.name ?? '', city: hotel?.city ?? null },
-    async onSubmit(input) {
-      savedIdRef.current = (await saveHotel(input)).id;
+    async onSubmit(input, changes) {
+      savedIdRef.current = (await saveHotel(input, changes)).id;
     },
   });
 

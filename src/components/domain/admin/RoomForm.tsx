@@ -40,7 +40,7 @@ export function RoomForm({ hotelId, room }: { hotelId: string; room?: Room }): R
       isAccessible: room?.isAccessible ?? false,
     },
     fieldsByErrorCode: { DUPLICATE_ROOM: 'number' },
-    onSubmit: (fields) => saveRoom({ hotelId, ...fields }),
+    onSubmit: (fields, changes) => saveRoom({ hotelId, ...fields }, changes),
   });
   return (
     <AdminFormScreen

@@ -45,8 +45,8 @@ export function StaffForm({ member }: { member?: Staff }): ReactNode {
       active: member?.active ?? true,
     },
     fieldsByErrorCode: { DUPLICATE_EMAIL: 'email' },
-    onSubmit: ({ password, ...fields }) =>
-      member ? updateStaff({ id: member.id, ...fields }) : createStaff({ password, ...fields }),
+    onSubmit: (input, changes) =>
+      member ? updateStaff({ id: member.id, ...changes }) : createStaff(input),
   });
   return (
     <AdminFormScreen resource="staff" form={form} record={member}>

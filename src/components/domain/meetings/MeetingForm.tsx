@@ -49,7 +49,12 @@ export function MeetingForm({ meeting }: { meeting?: MeetingDetail }): ReactNode
         path: ['endAt'],
         message: t('meetings.endBeforeStart'),
         when: ({ value }) => timesSchema.safeParse(value).success,
-      }),
+      })
+      .transform(({ startAt, endAt, ...fields }) => ({
+        ...fields,
+        startAt: startAt.toISOString(),
+        endAt: endAt.toISOString(),
+      })),
     defaultValues: {
       title: meeting?.title ?? '',
       startAt: meeting ? new Date(meeting.startAt) : null,
@@ -58,8 +63,7 @@ export function MeetingForm({ meeting }: { meeting?: MeetingDetail }): ReactNode
       participantIds:
         meeting?.participants.map(({ id, name }) => ({ value: id, label: name })) ?? [],
     },
-    onSubmit: ({ startAt, endAt, ...fields }) =>
-      saveMeeting({ ...fields, startAt: startAt.toISOString(), endAt: endAt.toISOString() }),
+    onSubmit: saveMeeting,
   });
   const startAt = useWatch({ control: form.control, name: 'startAt' });
   return (
