@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { restartQueries } from '../../src/services/restartQueries';
 import { buildPilgrim } from '../support/builders';
 import { buildHotelResponses, buildRoom, TEST_HOTEL } from '../support/housingBuilders';
 import { buildErrorResponse } from '../support/mockHttpTransport';
@@ -120,4 +121,16 @@ test("requests no plan while a member's receive is still queued", async () => {
   });
   expect(await screen.findByText('Connection needed')).toBeOnTheScreen();
   expect(listRequests(server, 'POST /stays/plan')).toEqual([]);
+});
+
+test('restarting queries during a replan does not restore the refused plan', async () => {
+  const refusal = buildErrorResponse(409, 'ROOM_FULL', { roomNumber: '501' });
+  const { server, services } = await renderPlan({ responses: { 'POST /stays/batch': refusal } });
+  await pressButton('Check in 1 pilgrim');
+  const newPlan = Promise.withResolvers();
+  server.responses['POST /stays/plan'] = () => newPlan.promise;
+  await pressButton('Make a new plan');
+  await act(() => restartQueries(services.queryClient, { queryKey: [] }));
+  newPlan.resolve({ ...plan, assignments: [{ pilgrimId: assigned.id, roomId: 'room-502' }] });
+  expect(await screen.findByText('Room 502')).toBeOnTheScreen();
 });
