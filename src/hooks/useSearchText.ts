@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useDebouncedValue } from './useDebouncedValue';
 
 const DEBOUNCE_DELAY_MS = 250;
 
@@ -11,10 +12,6 @@ interface SearchText {
 
 export function useSearchText(): SearchText {
   const [value, onChangeText] = useState('');
-  const [search, setSearch] = useState('');
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setSearch(value.trim()), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [value]);
+  const search = useDebouncedValue(value, DEBOUNCE_DELAY_MS).trim();
   return { search, fieldProps: { value, onChangeText } };
 }

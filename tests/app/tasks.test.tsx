@@ -152,3 +152,11 @@ test('night mode draws the donut in the dark palette', async () => {
   const paths = screen.container.queryAll((element) => element.type === 'RNSVGPath');
   expect(paths.map((path) => path.props.fill?.payload)).toContain(processColor(darkColors.success));
 });
+
+test('status buttons are disabled for 500 ms after a status change', async () => {
+  await renderTaskDetail({ status: 'inProgress' }, { isOffline: true });
+  await pressButton('Suspend');
+  expect(await screen.findByRole('button', { name: 'Back to pending' })).toBeDisabled();
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  expect(screen.getByRole('button', { name: 'Back to pending' })).toBeEnabled();
+});

@@ -7,6 +7,7 @@ import {
   type SelectableTaskStatus,
 } from '../../../../server/src/rules/taskTransitions';
 import type { Task, TaskStatus } from '../../../api/generated/api';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useCurrentStaff } from '../../../hooks/useSession';
 import { useChangeTaskStatus } from '../../../hooks/useTasks';
@@ -18,6 +19,9 @@ import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { useDisclosure } from '../../ui/useDisclosure';
 import { TASK_STATUS_APPEARANCE } from './taskAppearance';
 
+/** A status change replaces the buttons, so the second tap of a double tap would hit another one. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 /** The footer of Task Detail: the status changes that this person may make, and Comment. */
 export function TaskActions({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
@@ -27,6 +31,8 @@ export function TaskActions({ task }: { task: Task }): ReactNode {
   const staff = useCurrentStaff();
   const isPermitted = staff !== null && canChangeTaskStatus(staff, task);
   const [mainStatus, ...otherStatuses] = isPermitted ? TASK_TRANSITIONS[task.status] : [];
+  const hasStatusJustChanged =
+    useDebouncedValue(task.status, DOUBLE_TAP_INTERVAL_MS) !== task.status;
 
   function saveStatus(status: TaskStatus): Promise<boolean> {
     return runAction(
@@ -35,11 +41,14 @@ export function TaskActions({ task }: { task: Task }): ReactNode {
     );
   }
 
-  function getStatusAction(status: SelectableTaskStatus): ButtonAction & { icon: IconName } {
+  function getStatusAction(
+    status: SelectableTaskStatus,
+  ): ButtonAction & { icon: IconName; isDisabled: boolean } {
     const isResume = status === 'inProgress' && task.status !== 'pending';
     return {
       icon: TASK_STATUS_APPEARANCE[status].icon,
       label: t(`tasks.action.${isResume ? 'resume' : status}`),
+      isDisabled: hasStatusJustChanged,
       onPress: status === 'done' ? doneDialog.open : () => saveStatus(status),
     };
   }
