@@ -132,6 +132,7 @@ test('a checked-out group continues to the next city', async ({ phone, admin }) 
   await phone.pressButton('Check out');
   await phone.pressButton('Confirm check-out');
   await phone.pressButton('Continue to next city');
+  await phone.pressButton('Yes, continue');
   await expect(phone.getButton('House group')).toBeVisible();
   expect((await admin.get('/pilgrims?status=received')).body.items).toHaveLength(2);
 });

@@ -27,7 +27,9 @@ export default function GroupScreen(): ReactNode {
 
   const arrival = members[0]?.flightArrivalAt ?? arrivalDate;
   const housedCount = members.filter((member) => member.status === 'housed').length;
-  const hasArrived = members.some((member) => member.status !== 'expected');
+  const arrivedMembers = members.filter((member) => member.status !== 'expected');
+  const hasArrived = arrivedMembers.length > 0;
+  const isCheckedOut = hasArrived && arrivedMembers.every(({ status }) => status === 'checkedOut');
 
   function getSectionTitle({ status, hotelName, hotelCity }: Pilgrim): string {
     if (hotelCity) return joinDetails(hotelName, t(`housing.cityName.${hotelCity}`));
@@ -53,8 +55,11 @@ export default function GroupScreen(): ReactNode {
         sections={{ getKey: getSectionTitle }}
         header={
           <SummaryCard
-            title={t('housing.plan.withBed')}
-            {...toProgressFigures(housedCount, members.length)}
+            title={t(isCheckedOut ? 'pilgrims.status.checkedOut' : 'housing.plan.withBed')}
+            {...toProgressFigures(
+              isCheckedOut ? arrivedMembers.length : housedCount,
+              members.length,
+            )}
           />
         }
         empty={{ icon: 'people-outline', title: t('housing.group.noMembers') }}

@@ -69,6 +69,7 @@ export function GroupActions({ group, members }: GroupActionsProps): ReactNode {
   const { t } = useTranslation();
   const runAction = useRunAction();
   const reactivatePilgrims = useReactivatePilgrims();
+  const continueDialog = useDisclosure();
   if (members.length > MAX_BATCH_SIZE) {
     return (
       <InlineAlert
@@ -113,9 +114,21 @@ export function GroupActions({ group, members }: GroupActionsProps): ReactNode {
           variant={hasReceived || hasHoused ? 'secondary' : 'primary'}
           icon="bus-outline"
           label={t('housing.continueToNextCity')}
-          onPress={() =>
+          onPress={continueDialog.open}
+        />
+      )}
+      {continueDialog.isOpen && (
+        <ConfirmDialog
+          title={t('housing.group.continueTitle', { name: group.groupName })}
+          message={joinLines(
+            t('pilgrims.count', { count: checkedOutIds.length }),
+            t('housing.group.continueMessage'),
+          )}
+          confirmLabel={t('housing.group.confirmContinue')}
+          onConfirm={() =>
             runAction(() => reactivatePilgrims(checkedOutIds), t('housing.reactivated'))
           }
+          onClose={continueDialog.close}
         />
       )}
     </>
