@@ -6,7 +6,7 @@ import {
   buildRoom,
   TEST_HOTEL,
 } from '../support/housingBuilders';
-import { pressButton, renderScreen } from '../support/renderScreen';
+import { pressButton, pressText, renderScreen } from '../support/renderScreen';
 
 const woman = buildOccupant(buildPilgrim({ fullName: 'Ratna Sari' }));
 const otherWoman = buildOccupant(buildPilgrim({ fullName: 'Wulan Putri' }));
@@ -85,4 +85,16 @@ describe('a sheet inside a sheet', () => {
     expect(screen.queryByRole('button', { name: 'Confirm check-out' })).toBeNull();
     expect(screen.getByRole('button', { name: 'Check out' })).toBeOnTheScreen();
   });
+});
+
+test('a failed refresh keeps the bed counts and says that a connection is needed', async () => {
+  const { server, services } = await renderScreen('/housing', {
+    responses: { 'GET /hotels': buildPage([TEST_HOTEL]) },
+  });
+  await pressText('Hotels');
+  await screen.findByText(TEST_HOTEL.name);
+  server.isOffline = true;
+  await act(() => services.queryClient.invalidateQueries());
+  expect(await screen.findByText('Connection needed')).toBeOnTheScreen();
+  expect(screen.getByText(TEST_HOTEL.name)).toBeOnTheScreen();
 });

@@ -10,8 +10,8 @@ import { layout } from '../../../theme/layout';
 import { AppButton } from '../../ui/AppButton';
 import { ChoiceRow } from '../../ui/ChoiceRow';
 import { SearchField } from '../../ui/SearchField';
-import { DataList } from '../common/DataList';
 import { PilgrimListItem } from '../pilgrims/PilgrimListItem';
+import { LiveDataList } from './LiveDataList';
 
 function startCheckIn(pilgrim: Pilgrim): void {
   router.navigate(`/housing/assign/${pilgrim.id}`);
@@ -67,7 +67,7 @@ export function AwaitingRoomList({
           onPress={() => onSelectionChange(selectedIds ? null : [])}
         />
       </View>
-      <DataList
+      <LiveDataList
         source={pilgrims}
         getItemKey={(pilgrim) => pilgrim.id}
         isFiltered={search !== ''}

@@ -8,8 +8,8 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { ListItem } from '../../ui/ListItem';
 import { SearchField } from '../../ui/SearchField';
 import { StatusIndicator } from '../../ui/StatusIndicator';
-import { DataList } from '../common/DataList';
 import { PILGRIM_STATUS_APPEARANCE } from '../pilgrims/pilgrimAppearance';
+import { LiveDataList } from './LiveDataList';
 
 function GroupStatus({
   group: { awaitingRoomCount, housedCount },
@@ -39,7 +39,7 @@ export function GroupList(): ReactNode {
   return (
     <>
       <SearchField label={t('housing.group.search')} {...fieldProps} />
-      <DataList
+      <LiveDataList
         source={groups}
         getItemKey={({ arrival, groupName }) => `${arrival.id}/${groupName}`}
         sections={{

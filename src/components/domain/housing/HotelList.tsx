@@ -7,8 +7,8 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { ListItem } from '../../ui/ListItem';
 import { SearchField } from '../../ui/SearchField';
 import { StatusIndicator } from '../../ui/StatusIndicator';
-import { DataList } from '../common/DataList';
 import { useOpenAdminAction } from '../common/useOpenAdminAction';
+import { LiveDataList } from './LiveDataList';
 
 interface HotelListProps {
   /** Without a city, the list shows every city's hotels. */
@@ -25,7 +25,7 @@ export function HotelList({ city, onSelect }: HotelListProps): ReactNode {
   return (
     <>
       <SearchField label={t('housing.searchHotels')} {...fieldProps} />
-      <DataList
+      <LiveDataList
         source={hotels}
         getItemKey={(hotel) => hotel.id}
         isFiltered={search !== ''}

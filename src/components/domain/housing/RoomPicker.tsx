@@ -14,8 +14,8 @@ import {
 import type { DataSource } from '../../../hooks/useApiQuery';
 import { useHotelRooms } from '../../../hooks/useHousing';
 import { SearchField } from '../../ui/SearchField';
-import { DataList } from '../common/DataList';
 import { useOpenAdminAction } from '../common/useOpenAdminAction';
+import { LiveDataList } from './LiveDataList';
 import { RoomOptionCard } from './RoomOptionCard';
 
 interface RoomPickerProps {
@@ -48,7 +48,7 @@ export function RoomPicker({
   return (
     <>
       <SearchField label={t('housing.roomNumber')} value={search} onChangeText={setSearch} />
-      <DataList
+      <LiveDataList
         source={{ ...rooms, data: options }}
         itemLayout="cards"
         getItemKey={({ room }) => room.id}

@@ -6,26 +6,22 @@ import { useAppServices } from '../../../hooks/useAppServices';
 import { useConnection } from '../../../hooks/useConnection';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { usePendingOps } from '../../../hooks/usePendingOps';
-import { useRelativeDates } from '../../../hooks/useRelativeDates';
 import { joinLines } from '../../../i18n/useFormatters';
 import { InlineAlert } from '../../ui/InlineAlert';
+import { useDataAge } from './useDataAge';
 import { WaitingChangesLink } from './WaitingChangesLink';
 
 /** Says that the phone is offline or that a refresh failed, what is waiting, and how old `source` is. */
 export function ConnectionBanner({ source }: { source?: DataSource<unknown> }): ReactNode {
   const { t } = useTranslation();
-  const { clock, queryClient, sync } = useAppServices();
-  const { formatRecentTime } = useRelativeDates();
+  const { queryClient, sync } = useAppServices();
   const { describeError } = useErrorMessages();
   const status = useConnection((connection) => connection.status);
   const { waitingOps } = usePendingOps();
 
   const count = waitingOps.length;
   const offlineText = count > 0 ? t('offline.offlineWaiting', { count }) : undefined;
-  const dataAge =
-    source?.data === undefined
-      ? undefined
-      : t('offline.dataAge', { time: formatRecentTime(clock.toServerTime(source.updatedAtMs)) });
+  const dataAge = useDataAge(source);
   const retryAction = {
     label: t('common.retry'),
     onPress: () =>
