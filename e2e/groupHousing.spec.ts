@@ -120,6 +120,18 @@ test('houses only the selected pilgrims', async ({ phone, admin }) => {
   await expect
     .poll(() => getRoomNumbersByName(admin, hotel))
     .toEqual({ 'Pilgrim 1': '101', 'Pilgrim 3': '101' });
+  await expect(phone.getButton('Select')).toBeVisible();
+});
+
+test('the selection survives leaving a plan unsaved', async ({ phone, admin }) => {
+  await createReceivedGroup(admin, 1, { groupName: null });
+  await openHousing(phone);
+  await phone.chooseOption('Need a room');
+  await phone.pressButton('Select');
+  await phone.pressText('Pilgrim 1');
+  await phone.pressButton('House 1 pilgrim');
+  await phone.goBack();
+  await expect(phone.getButton('House 1 pilgrim')).toBeVisible();
 });
 
 test('a checked-out group continues to the next city', async ({ phone, admin }) => {

@@ -114,3 +114,15 @@ test('shares the template as CSV', async () => {
     expect.stringContaining('fullName,passportNo'),
   );
 });
+
+test.each(['Back', 'Choose another file'])('%s asks before discarding a mapping', async (label) => {
+  const columns = [{ columnIndex: 0, header: 'Jemaah' }];
+  const preview = { ...RESULT.preview, columns, availableFields: ['fullName'] };
+  await pickFile('Jemaah', { 'POST /pilgrims/import': { ...RESULT, preview } });
+  await pressButton(/^Columns/);
+  await pressButton(/^Jemaah/);
+  await pressText('Full name');
+  await pressButton('Done');
+  await pressButton(label);
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

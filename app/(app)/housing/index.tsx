@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_BATCH_SIZE } from '../../../server/src/rules/limits';
@@ -6,7 +6,10 @@ import { AppScreen } from '../../../src/components/domain/common/AppScreen';
 import { AwaitingRoomList } from '../../../src/components/domain/housing/AwaitingRoomList';
 import { GroupList } from '../../../src/components/domain/housing/GroupList';
 import { HotelList } from '../../../src/components/domain/housing/HotelList';
-import { startRoomPlan } from '../../../src/components/domain/housing/planNavigation';
+import {
+  startRoomPlan,
+  type HousingRouteParams,
+} from '../../../src/components/domain/housing/planNavigation';
 import { AppButton } from '../../../src/components/ui/AppButton';
 import { InlineAlert } from '../../../src/components/ui/InlineAlert';
 import { SegmentedControl } from '../../../src/components/ui/SegmentedControl';
@@ -31,10 +34,11 @@ export default function HousingScreen(): ReactNode {
   const { t } = useTranslation();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('groups');
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-
-  function planSelection(pilgrimIds: string[]): void {
+  const { planSavedAt } = useLocalSearchParams<HousingRouteParams>();
+  const [previousPlanSavedAt, setPreviousPlanSavedAt] = useState(planSavedAt);
+  if (planSavedAt !== previousPlanSavedAt) {
+    setPreviousPlanSavedAt(planSavedAt);
     setSelectedIds(null);
-    startRoomPlan(pilgrimIds);
   }
 
   return (
@@ -44,7 +48,7 @@ export default function HousingScreen(): ReactNode {
       footer={
         segment === 'needsRoom' &&
         selectedIds && (
-          <SelectionFooter count={selectedIds.length} onPress={() => planSelection(selectedIds)} />
+          <SelectionFooter count={selectedIds.length} onPress={() => startRoomPlan(selectedIds)} />
         )
       }
     >

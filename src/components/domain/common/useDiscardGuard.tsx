@@ -7,6 +7,8 @@ import { ConfirmDialog } from '../../ui/ConfirmDialog';
 interface DiscardGuard {
   /** The question; render it anywhere on the screen. */
   discardDialog: ReactNode;
+  /** Runs `discard`, which drops the edits without navigating, after the same question. */
+  confirmDiscard: (discard: () => void) => void;
   /** Call after a save, before navigating away. */
   releaseGuard: () => void;
 }
@@ -16,16 +18,16 @@ export function useDiscardGuard(hasEdits: boolean): DiscardGuard {
   const { t } = useTranslation();
   const isSignedIn = useCurrentStaff() !== null;
   const [isLeaving, setIsLeaving] = useState(false);
-  const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
-  const allowRemoval = usePreventRemove(hasEdits && isSignedIn && !isLeaving, setBlockedNavigation);
+  const [blockedAction, setBlockedAction] = useState<{ repeat: () => void } | null>(null);
+  const allowRemoval = usePreventRemove(hasEdits && isSignedIn && !isLeaving, setBlockedAction);
 
   function discardEdits(): void {
     setIsLeaving(true);
-    blockedNavigation?.repeat();
+    blockedAction?.repeat();
   }
 
   return {
-    discardDialog: blockedNavigation && (
+    discardDialog: blockedAction && (
       <ConfirmDialog
         title={t('common.discardTitle')}
         message={t('common.discardMessage')}
@@ -33,9 +35,10 @@ export function useDiscardGuard(hasEdits: boolean): DiscardGuard {
         cancelLabel={t('common.keepEditing')}
         isDestructive
         onConfirm={discardEdits}
-        onClose={() => setBlockedNavigation(null)}
+        onClose={() => setBlockedAction(null)}
       />
     ),
+    confirmDiscard: (discard) => (hasEdits ? setBlockedAction({ repeat: discard }) : discard()),
     releaseGuard() {
       setIsLeaving(true);
       allowRemoval();

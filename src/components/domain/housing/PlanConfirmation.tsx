@@ -16,6 +16,7 @@ interface PlanConfirmationProps {
   assignments: Assignment[];
   pilgrims: PlanPilgrim[];
   hotelName: string;
+  groupName: string | undefined;
   hasEdits: boolean;
   onReplan: () => Promise<unknown>;
 }
@@ -30,6 +31,7 @@ export function PlanConfirmation({
   assignments,
   pilgrims,
   hotelName,
+  groupName,
   hasEdits,
   onReplan,
 }: PlanConfirmationProps): ReactNode {
@@ -49,7 +51,7 @@ export function PlanConfirmation({
       await saveStayBatch(assignments);
       showToast(t('housing.plan.savedToast', { count, hotel: hotelName }));
       releaseGuard();
-      finishRoomPlan();
+      finishRoomPlan(groupName);
     } catch (error) {
       setFailure(error);
     }

@@ -70,6 +70,7 @@ export function RoomPlanReview({ snapshot, groupName, onReplan }: RoomPlanReview
           assignments={assignments}
           pilgrims={snapshot.plan.pilgrims}
           hotelName={hotelName}
+          groupName={groupName}
           hasEdits={edits.size > 0}
           onReplan={onReplan}
         />

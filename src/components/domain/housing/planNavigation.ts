@@ -8,8 +8,14 @@ export function startRoomPlan(pilgrimIds: string[], groupName?: string): void {
   router.navigate({ pathname: '/housing/plan', params });
 }
 
-/** Leaves both the plan and the hotel step beneath it. */
-export function finishRoomPlan(): void {
-  if (router.canDismiss()) router.dismiss(2);
+/** `planSavedAt` changes whenever a plan for the selected pilgrims is saved. */
+export type HousingRouteParams = { planSavedAt?: string };
+
+/** Leaves both the plan and the hotel step. A plan without `groupName` began as a selection in Housing. */
+export function finishRoomPlan(groupName: string | undefined): void {
+  if (!groupName) {
+    const params: HousingRouteParams = { planSavedAt: String(Date.now()) };
+    router.dismissTo({ pathname: '/housing', params });
+  } else if (router.canDismiss()) router.dismiss(2);
   else router.replace('/housing');
 }

@@ -10,7 +10,13 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { useShowToast } from '../../ui/Toast';
 import { navigateBack } from '../common/navigation';
 
-export function ImportFooter({ fileImport }: { fileImport: FileImport }): ReactNode {
+interface ImportFooterProps {
+  fileImport: FileImport;
+  /** Called before the screen closes. */
+  onSaved: () => void;
+}
+
+export function ImportFooter({ fileImport, onSaved }: ImportFooterProps): ReactNode {
   const { t } = useTranslation();
   const runAction = useRunAction();
   const showToast = useShowToast();
@@ -35,7 +41,9 @@ export function ImportFooter({ fileImport }: { fileImport: FileImport }): ReactN
       t('imports.saved', { createdCount: result.createdCount, updatedCount: result.updatedCount }),
     );
     // The admin may have left during a long save.
-    if (navigation.isFocused()) navigateBack();
+    if (!navigation.isFocused()) return;
+    onSaved();
+    navigateBack();
   }
 
   return (

@@ -10,6 +10,7 @@ import { CsvQuoteError } from '../../../services/import/parseCsvFile';
 import { IconButton } from '../../ui/IconButton';
 import { AppScreen } from '../common/AppScreen';
 import { DataList } from '../common/DataList';
+import { useDiscardGuard } from '../common/useDiscardGuard';
 import { ImportCounts } from './ImportCounts';
 import { ImportFooter } from './ImportFooter';
 import { ImportNotice } from './ImportNotice';
@@ -36,7 +37,13 @@ export function ImportPreviewScreen({
   const importText = useImportText();
   const fileImport = useFileImport(kind, file);
   const [sectionName, setSectionName] = useState<PreviewSection['name']>();
-  const { source } = fileImport;
+  const { source, settings, activity } = fileImport;
+  const hasEdits = [settings.columnMappings, settings.valueMappings, settings.matchAnswers].some(
+    (entries) => entries.length > 0,
+  );
+  const { discardDialog, confirmDiscard, releaseGuard } = useDiscardGuard(
+    hasEdits && activity !== 'saving',
+  );
   const preview = source.data?.preview;
   const sections = listPreviewSections(source.data);
   const section = sections.find(({ name }) => name === sectionName) ?? sections[0];
@@ -62,10 +69,10 @@ export function ImportPreviewScreen({
         <IconButton
           icon="folder-open-outline"
           label={t('imports.chooseAnotherFile')}
-          onPress={onCloseFile}
+          onPress={() => confirmDiscard(onCloseFile)}
         />
       }
-      footer={!source.error && <ImportFooter fileImport={fileImport} />}
+      footer={!source.error && <ImportFooter fileImport={fileImport} onSaved={releaseGuard} />}
     >
       <DataList
         source={{ ...source, data: isFileRefused ? [] : listRows }}
@@ -76,7 +83,10 @@ export function ImportPreviewScreen({
           tone: 'danger',
           title: t('imports.fileRefused'),
           message: describeError(source.error),
-          action: { label: t('imports.chooseAnotherFile'), onPress: onCloseFile },
+          action: {
+            label: t('imports.chooseAnotherFile'),
+            onPress: () => confirmDiscard(onCloseFile),
+          },
         }}
         header={
           <>
@@ -102,6 +112,7 @@ export function ImportPreviewScreen({
           </>
         }
       />
+      {discardDialog}
     </AppScreen>
   );
 }
