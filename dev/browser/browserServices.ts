@@ -18,6 +18,7 @@ export function createBrowserServices(apiUrl: string): DeviceServices {
   const deviceServices = createDeviceServices(apiUrl);
   return {
     ...deviceServices,
+    backButton: { blockPresses: () => () => undefined },
     biometrics: {
       isEnrolled: () => Promise.resolve(window.wufudPreview?.isBiometricsEnrolled ?? true),
       authenticate: ({ promptMessage }) =>
@@ -41,6 +42,12 @@ export function createBrowserServices(apiUrl: string): DeviceServices {
       },
     },
     secureStorage: deviceServices.keyValueStorage,
+    systemAppearance: {
+      setColorScheme(colorScheme) {
+        document.documentElement.style.colorScheme =
+          colorScheme === 'auto' ? 'light dark' : colorScheme;
+      },
+    },
     systemBanners: createBrowserBanners(),
     systemLinks: {
       ...deviceServices.systemLinks,

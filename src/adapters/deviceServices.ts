@@ -1,5 +1,6 @@
 import { getAdapter, type AxiosAdapter } from 'axios';
 import { deviceAppLifecycle, type AppLifecycle } from './appLifecycle';
+import { deviceBackButton, type BackButton } from './backButton';
 import { deviceBiometrics, type Biometrics } from './biometrics';
 import { deviceCipher, type Cipher } from './cipher';
 import { deviceDateTimePicker, type DateTimePicker } from './dateTimePicker';
@@ -11,6 +12,7 @@ import { createDeviceNetworkStatus, type NetworkStatus } from './networkStatus';
 import { createSocketPushService, type PushService } from './pushService';
 import { createDeviceScanFeedback, type ScanFeedback } from './scanFeedback';
 import { deviceSecureStorage, type SecureStorage } from './secureStorage';
+import { deviceSystemAppearance, type SystemAppearance } from './systemAppearance';
 import { deviceSystemBanners, type SystemBanners } from './systemBanners';
 import { deviceSystemLinks, type SystemLinks } from './systemLinks';
 
@@ -19,6 +21,7 @@ export interface DeviceServices {
   apiUrl: string;
   httpTransport: AxiosAdapter;
   appLifecycle: AppLifecycle;
+  backButton: BackButton;
   biometrics: Biometrics;
   cipher: Cipher;
   dateTimePicker: DateTimePicker;
@@ -29,6 +32,7 @@ export interface DeviceServices {
   networkStatus: NetworkStatus;
   scanFeedback: ScanFeedback;
   secureStorage: SecureStorage;
+  systemAppearance: SystemAppearance;
   systemBanners: SystemBanners;
   systemLinks: SystemLinks;
   createPushService: (getSessionToken: () => string | null) => PushService;
@@ -39,6 +43,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     apiUrl,
     httpTransport: getAdapter('xhr'),
     appLifecycle: deviceAppLifecycle,
+    backButton: deviceBackButton,
     biometrics: deviceBiometrics,
     cipher: deviceCipher,
     dateTimePicker: deviceDateTimePicker,
@@ -49,6 +54,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     networkStatus: createDeviceNetworkStatus(apiUrl),
     scanFeedback: createDeviceScanFeedback(),
     secureStorage: deviceSecureStorage,
+    systemAppearance: deviceSystemAppearance,
     systemBanners: deviceSystemBanners,
     systemLinks: deviceSystemLinks,
     createPushService: (getSessionToken) => createSocketPushService(apiUrl, getSessionToken),

@@ -77,3 +77,27 @@ test('an unknown link shows the not-found screen', async () => {
   await renderScreen('/no-such-screen');
   expect(screen.getByText('This screen does not exist')).toBeOnTheScreen();
 });
+
+test('Android Back is blocked from the lock until the unlock', async () => {
+  const { device } = await renderLocked(['succeeded', 'failed', 'succeeded']);
+  await screen.findByText('Pilgrims received');
+  const unblockPresses = jest.fn();
+  const blockPresses = jest
+    .spyOn(device.backButton, 'blockPresses')
+    .mockReturnValue(unblockPresses);
+  await act(() => device.appLifecycle.emit('background'));
+  jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
+  await act(() => device.appLifecycle.emit('active'));
+  expect(blockPresses).toHaveBeenCalledTimes(1);
+  expect(unblockPresses).not.toHaveBeenCalled();
+  await pressButton('Unlock');
+  await screen.findByText('Pilgrims received');
+  expect(unblockPresses).toHaveBeenCalledTimes(1);
+});
+
+test('night mode also applies to system dialogs', async () => {
+  const { device, services } = await renderScreen('/settings');
+  const setColorScheme = jest.spyOn(device.systemAppearance, 'setColorScheme');
+  await act(() => services.preferences.updatePreferences({ theme: 'dark' }));
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});

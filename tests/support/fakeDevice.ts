@@ -92,6 +92,7 @@ export function createFakeDevice(apiUrl: string, httpTransport: DeviceServices['
     apiUrl,
     httpTransport,
     appLifecycle: { ...createEventSource(), isActive: () => true },
+    backButton: { blockPresses: () => () => undefined },
     biometrics: { isEnrolled: async () => false, authenticate: async () => 'unavailable' },
     cipher: nodeCipher,
     dateTimePicker: { presentation: 'dialog', pickDateTime: async () => null },
@@ -103,6 +104,7 @@ export function createFakeDevice(apiUrl: string, httpTransport: DeviceServices['
     scanFeedback: { playSignal: doNothing, keepScreenAwake: () => doNothing },
     secureStorage: createInMemoryStorage(),
     createPushService: () => pushService,
+    systemAppearance: { setColorScheme: () => undefined },
     systemBanners: {
       requestPermission: doNothing,
       showBanner: doNothing,

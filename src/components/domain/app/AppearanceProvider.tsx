@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { isRtlLanguage } from '../../../domain/preferences';
+import { useAppServices } from '../../../hooks/useAppServices';
 import { usePreference } from '../../../hooks/usePreferences';
 import { createI18n } from '../../../i18n/createI18n';
 import { darkColors, lightColors } from '../../../theme/colors';
@@ -15,6 +16,7 @@ import { ToastProvider } from '../../ui/Toast';
 
 /** Applies the language and theme preferences to the app, its navigators and the system's views. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
+  const { systemAppearance } = useAppServices().device;
   const language = usePreference('language');
   const themePreference = usePreference('theme');
   const systemColorScheme = useColorScheme();
@@ -30,6 +32,10 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     void setBackgroundColorAsync(colors.background);
   }, [colors]);
+
+  useEffect(() => {
+    systemAppearance.setColorScheme(themePreference === 'system' ? 'auto' : themePreference);
+  }, [systemAppearance, themePreference]);
 
   return (
     <I18nextProvider i18n={i18n}>

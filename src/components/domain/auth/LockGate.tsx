@@ -1,5 +1,6 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAppServices } from '../../../hooks/useAppServices';
 import { useSession } from '../../../hooks/useSession';
 import { layout } from '../../../theme/layout';
 import { ModalsHiddenContext } from '../../ui/ModalSheet';
@@ -10,14 +11,17 @@ import { LockScreen } from './LockScreen';
  * in the background the screens stay mounted but hidden, so that typed text survives.
  */
 export function LockGate({ children }: PropsWithChildren): ReactNode {
+  const { backButton } = useAppServices().device;
   const isLocked = useSession((session) => session.status === 'locked');
   const isLockedSinceLaunch = useSession(
     (session) => session.status === 'locked' && session.token === null,
   );
 
   useEffect(() => {
-    if (isLocked) Keyboard.dismiss();
-  }, [isLocked]);
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    return backButton.blockPresses();
+  }, [backButton, isLocked]);
 
   return (
     <>
