@@ -33,7 +33,8 @@ export function PendingOpItem({ op, showsOwner, action }: PendingOpItemProps): R
     <ListItem
       title={describeOp(op)}
       subtitle={joinLines(...lines)}
-      trailing={<AppButton {...action} variant="secondary" isCompact />}
+      // The key resets the button's busy state when the list recycles this row.
+      trailing={<AppButton key={op.id} {...action} variant="secondary" isCompact />}
     />
   );
 }
