@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppScreen } from '../../src/components/domain/common/AppScreen';
 import { DataList } from '../../src/components/domain/common/DataList';
+import { createStaticSource } from '../../src/components/domain/common/staticSource';
 import { PendingOpItem } from '../../src/components/domain/offline/PendingOpItem';
 import { AppButton } from '../../src/components/ui/AppButton';
 import { ConfirmDialog } from '../../src/components/ui/ConfirmDialog';
@@ -54,9 +55,7 @@ export default function WaitingChangesScreen(): ReactNode {
       )}
       <DataList
         source={{
-          data: [...rejectedOps, ...waitingOps, ...otherOwnersOps],
-          error: null,
-          updatedAtMs: 0,
+          ...createStaticSource([...rejectedOps, ...waitingOps, ...otherOwnersOps]),
           refetch: sync.synchronize,
         }}
         header={

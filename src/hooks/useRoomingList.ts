@@ -39,7 +39,7 @@ export function useRoomingList(subject: string, filter: ListStaysParams): Roomin
 export function useShareRoomingList(): (list: RoomingList, format: ShareFormat) => Promise<void> {
   const { t } = useTranslation();
   const { language, formatDate, joinDetails } = useFormatters();
-  const { device } = useAppServices();
+  const { clock, device } = useAppServices();
 
   return async ({ subject, isDraft, loadEntries }, format) => {
     const countryNames = getCountryNames(language);
@@ -64,7 +64,7 @@ export function useShareRoomingList(): (list: RoomingList, format: ShareFormat) 
     const entriesByHotel = groupItems(await loadEntries(), (entry) => entry.hotelName);
     const entries = [...entriesByHotel.values()].flat();
     const entriesByRoom = groupItems(entries, (entry) => entry.roomId);
-    const now = new Date();
+    const now = clock.getNow();
     const table: TableDocument = {
       language,
       title: joinDetails(

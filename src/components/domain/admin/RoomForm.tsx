@@ -10,18 +10,14 @@ import type { Room, RoomGender } from '../../../api/generated/api';
 import { useSaveRoom } from '../../../hooks/useAdminRecords';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useFieldRules } from '../../../hooks/useFieldRules';
-import { SegmentedField } from '../../ui/SegmentedField';
-import { FormField } from '../forms/FormField';
 import { FormTextField } from '../forms/FormTextField';
-import { CODE_INPUT, INTEGER_INPUT } from '../forms/inputPresets';
-import { SwitchField } from '../forms/SwitchField';
+import { CODE_INPUT } from '../forms/inputPresets';
 import { AdminFormScreen } from './AdminFormScreen';
-import { useEnumOptions } from './useEnumOptions';
+import { RoomTypeFields } from './RoomTypeFields';
 
 export function RoomForm({ hotelId, room }: { hotelId: string; room?: Room }): ReactNode {
   const { t } = useTranslation();
   const rules = useFieldRules();
-  const { roomGenders } = useEnumOptions();
   const saveRoom = useSaveRoom(room?.id);
   const form = useAppForm({
     schema: z.object({
@@ -55,20 +51,12 @@ export function RoomForm({ hotelId, room }: { hotelId: string; room?: Room }): R
         nextField="capacity"
         label={t('housing.roomNumber')}
       />
-      <FormTextField
-        {...INTEGER_INPUT}
+      <RoomTypeFields
         form={form}
-        name="capacity"
-        label={t('admin.rooms.capacity')}
+        capacityName="capacity"
+        genderName="gender"
+        accessibleName="isAccessible"
       />
-      <FormField form={form} name="gender">
-        {(field) => (
-          <SegmentedField {...field} label={t('admin.rooms.gender')} options={roomGenders} />
-        )}
-      </FormField>
-      <FormField form={form} name="isAccessible">
-        {(field) => <SwitchField {...field} label={t('admin.rooms.isAccessible')} />}
-      </FormField>
     </AdminFormScreen>
   );
 }

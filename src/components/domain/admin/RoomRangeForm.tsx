@@ -15,20 +15,16 @@ import { useCreateRoomRange } from '../../../hooks/useAdminRecords';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useFieldRules } from '../../../hooks/useFieldRules';
 import { useHotelRooms } from '../../../hooks/useHousing';
-import { SegmentedField } from '../../ui/SegmentedField';
 import { FieldRow } from '../forms/FieldRow';
-import { FormField } from '../forms/FormField';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { INTEGER_INPUT } from '../forms/inputPresets';
-import { SwitchField } from '../forms/SwitchField';
 import { RoomRangePreview } from './RoomRangePreview';
-import { useEnumOptions } from './useEnumOptions';
+import { RoomTypeFields } from './RoomTypeFields';
 
 export function RoomRangeForm({ hotel }: { hotel: Hotel }): ReactNode {
   const { t } = useTranslation();
   const rules = useFieldRules();
-  const { roomGenders } = useEnumOptions();
   const createRoomRange = useCreateRoomRange();
   const existingNumbers = new Set(useHotelRooms(hotel.id).data?.map((room) => room.number));
   const floorRule = rules.requireInteger(0, MAX_FLOOR);
@@ -118,20 +114,12 @@ export function RoomRangeForm({ hotel }: { hotel: Hotel }): ReactNode {
           hint={t('admin.roomRange.onEachFloor')}
         />
       </FieldRow>
-      <FormTextField
-        {...INTEGER_INPUT}
+      <RoomTypeFields
         form={form}
-        name="capacity"
-        label={t('admin.rooms.capacity')}
+        capacityName="capacity"
+        genderName="gender"
+        accessibleName="isAccessible"
       />
-      <FormField form={form} name="gender">
-        {(field) => (
-          <SegmentedField {...field} label={t('admin.rooms.gender')} options={roomGenders} />
-        )}
-      </FormField>
-      <FormField form={form} name="isAccessible">
-        {(field) => <SwitchField {...field} label={t('admin.rooms.isAccessible')} />}
-      </FormField>
       {range && <RoomRangePreview range={range} newRoomCount={newRoomCount} />}
     </FormScreen>
   );

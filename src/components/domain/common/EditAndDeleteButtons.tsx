@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRunAction } from '../../../hooks/useRunAction';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { IconButton } from '../../ui/IconButton';
 import { useDisclosure } from '../../ui/useDisclosure';
+import { DeleteDialog } from './DeleteDialog';
 import { navigateBack } from './navigation';
 
 interface EditAndDeleteButtonsProps {
@@ -21,24 +20,17 @@ export function EditAndDeleteButtons({
   onDelete,
 }: EditAndDeleteButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const runAction = useRunAction();
   const dialog = useDisclosure();
-
-  async function deleteAndLeave(): Promise<void> {
-    if (await runAction(onDelete, t('common.deleted'))) navigateBack();
-  }
-
   return (
     <>
       <IconButton icon="create-outline" label={t('common.edit')} onPress={onEdit} />
       <IconButton icon="trash-outline" label={t('common.delete')} onPress={dialog.open} />
       {dialog.isOpen && (
-        <ConfirmDialog
+        <DeleteDialog
           title={deleteTitle}
           message={deleteMessage}
-          confirmLabel={t('common.delete')}
-          isDestructive
-          onConfirm={deleteAndLeave}
+          deleteRecord={onDelete}
+          onDeleted={navigateBack}
           onClose={dialog.close}
         />
       )}

@@ -8,9 +8,10 @@ import { AppButton } from '../../ui/AppButton';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { useShowToast } from '../../ui/Toast';
 import { AppScreen, type AppScreenProps } from '../common/AppScreen';
+import type { RecordDeletion } from '../common/DeleteDialog';
 import { navigateBack } from '../common/navigation';
 import { useDiscardGuard } from '../common/useDiscardGuard';
-import { DeleteRecordButton, type RecordDeletion } from './DeleteRecordButton';
+import { DeleteRecordButton } from './DeleteRecordButton';
 
 interface FormScreenProps<TValues extends FieldValues, TOutput> extends Omit<
   AppScreenProps,
@@ -39,14 +40,15 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
   const showToast = useShowToast();
   const { discardDialog, releaseGuard } = useDiscardGuard(form.isDirty);
 
-  function leaveScreen(toastMessage: string, navigate: () => void): void {
-    showToast(toastMessage);
+  function leaveScreen(navigate: () => void): void {
     releaseGuard();
     navigate();
   }
 
   async function submitAndLeave(): Promise<void> {
-    if (await form.submit()) leaveScreen(successMessage ?? t('common.saved'), onSaved);
+    if (!(await form.submit())) return;
+    showToast(successMessage ?? t('common.saved'));
+    leaveScreen(onSaved);
   }
 
   return (
@@ -62,10 +64,7 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
       <View style={styles.fields}>
         {children}
         {deletion && (
-          <DeleteRecordButton
-            {...deletion}
-            onDeleted={() => leaveScreen(t('common.deleted'), deletion.onDeleted)}
-          />
+          <DeleteRecordButton {...deletion} onDeleted={() => leaveScreen(deletion.onDeleted)} />
         )}
       </View>
       {discardDialog}

@@ -9,9 +9,9 @@ import { AppText } from '../../ui/AppText';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { ModalSheet } from '../../ui/ModalSheet';
 import { RowGroup } from '../../ui/RowGroup';
+import { createStaticSource } from '../common/staticSource';
 import { OccupantListItem } from './OccupantListItem';
 import { RoomPicker } from './RoomPicker';
-import { createStaticSource } from './staticSource';
 import { useHousingLabels } from './useHousingLabels';
 
 /** The pilgrims of one planned room, or those who are left out for one reason. */

@@ -12,11 +12,11 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { SummaryCard, toProgressFigures } from '../../ui/SummaryCard';
 import { AppScreen } from '../common/AppScreen';
 import { DataList } from '../common/DataList';
+import { createStaticSource } from '../common/staticSource';
 import { PlanConfirmation } from './PlanConfirmation';
 import { PlannedRoomCard } from './PlannedRoomCard';
 import { ReassignSheet, type PlanSelection } from './ReassignSheet';
 import { RoomingListButton } from './RoomingListButton';
-import { createStaticSource } from './staticSource';
 import { UnassignedAlert } from './UnassignedAlert';
 
 interface RoomPlanReviewProps {

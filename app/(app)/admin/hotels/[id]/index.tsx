@@ -9,6 +9,7 @@ import { ListItem } from '../../../../../src/components/ui/ListItem';
 import { useRoomList } from '../../../../../src/hooks/useAdminRecords';
 import { useHotel } from '../../../../../src/hooks/useHousing';
 import { useSearchText } from '../../../../../src/hooks/useSearchText';
+import { formatRatio } from '../../../../../src/i18n/numbers';
 import { useFormatters } from '../../../../../src/i18n/useFormatters';
 
 export default function AdminRoomsScreen(): ReactNode {
@@ -25,7 +26,6 @@ export default function AdminRoomsScreen(): ReactNode {
   return (
     <AdminListScreen
       resource="rooms"
-
       subtitle={
         hotel && joinDetails(hotel.name, t('housing.roomCount', { count: hotel.roomCount }))
       }
@@ -52,7 +52,9 @@ export default function AdminRoomsScreen(): ReactNode {
             t('admin.rooms.bedCount', { count: room.capacity }),
             room.isAccessible && t('housing.accessible'),
           )}
-          trailing={<AppText variant="code">{`${room.occupants.length}/${room.capacity}`}</AppText>}
+          trailing={
+            <AppText variant="code">{formatRatio(room.occupants.length, room.capacity)}</AppText>
+          }
           hasChevron
           onPress={() => router.navigate(`/admin/rooms/${room.id}`)}
         />
