@@ -2,7 +2,7 @@ import { findPlanRefusal } from '../../server/src/rules/roomEligibility';
 import { toComparisonKey } from '../../server/src/rules/text';
 import type { Occupant, Room, RoomGender } from '../api/generated/api';
 
-export interface HotelGuest extends Occupant {
+export interface HotelOccupant extends Occupant {
   room: Room;
 }
 
@@ -12,32 +12,32 @@ export function countFreeBeds(rooms: readonly Room[], gender: RoomGender): numbe
     .reduce((total, room) => total + room.freeBedCount, 0);
 }
 
-export function listHotelGuests(rooms: readonly Room[]): HotelGuest[] {
+export function listHotelOccupants(rooms: readonly Room[]): HotelOccupant[] {
   return rooms.flatMap((room) => room.occupants.map((occupant) => ({ ...occupant, room })));
 }
 
-function canReplaceGuest(newcomer: HotelGuest, { room, stayId }: HotelGuest): boolean {
+function canReplaceOccupant(replacement: HotelOccupant, { room, stayId }: HotelOccupant): boolean {
   const remainingOccupants = room.occupants.filter((occupant) => occupant.stayId !== stayId);
-  return findPlanRefusal(room, remainingOccupants, newcomer) === null;
+  return findPlanRefusal(room, remainingOccupants, replacement) === null;
 }
 
-function canSwapRooms(first: HotelGuest, second: HotelGuest): boolean {
+function canSwapRooms(first: HotelOccupant, second: HotelOccupant): boolean {
   return (
     first.room.id !== second.room.id &&
-    canReplaceGuest(first, second) &&
-    canReplaceGuest(second, first)
+    canReplaceOccupant(first, second) &&
+    canReplaceOccupant(second, first)
   );
 }
 
-/** Returns those of `guests` with whom `guest` can swap and whose name, group or room contains `search`. */
+/** Returns those of `occupants` with whom `occupant` can swap and whose name, group or room contains `search`. */
 export function listSwapCandidates(
-  guests: readonly HotelGuest[],
-  guest: HotelGuest,
+  occupants: readonly HotelOccupant[],
+  occupant: HotelOccupant,
   search: string,
-): HotelGuest[] {
+): HotelOccupant[] {
   const searchKey = toComparisonKey(search);
-  const matchesSearch = ({ fullName, groupName, room }: HotelGuest): boolean =>
+  const matchesSearch = ({ fullName, groupName, room }: HotelOccupant): boolean =>
     !searchKey ||
     [fullName, groupName, room.number].some((text) => toComparisonKey(text)?.includes(searchKey));
-  return guests.filter((other) => canSwapRooms(guest, other) && matchesSearch(other));
+  return occupants.filter((other) => canSwapRooms(occupant, other) && matchesSearch(other));
 }

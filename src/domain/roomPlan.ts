@@ -24,7 +24,7 @@ export type UnassignedReason = (typeof UNASSIGNED_REASONS)[number];
 
 export interface PlannedRoom extends OccupiedRoom {
   /** The plan's additions; `occupants` includes them. */
-  newcomers: PlanPilgrim[];
+  assignedPilgrims: PlanPilgrim[];
 }
 
 export interface PlanDraft {
@@ -63,13 +63,13 @@ export function buildPlanDraft({ plan, rooms }: PlanSnapshot, edits: PlanEdits):
     ({ pilgrimId }) => roomIdsByPilgrimId.get(pilgrimId) ?? null,
   );
   const plannedRooms = rooms.map((room): PlannedRoom => {
-    const newcomers = pilgrimsByRoomId.get(room.id) ?? [];
-    return { ...room, newcomers, occupants: [...room.occupants, ...newcomers] };
+    const assignedPilgrims = pilgrimsByRoomId.get(room.id) ?? [];
+    return { ...room, assignedPilgrims, occupants: [...room.occupants, ...assignedPilgrims] };
   });
   const noBedCount = plan.unassigned.filter(({ code }) => code === 'NO_ELIGIBLE_ROOM').length;
   return {
-    assignments: plannedRooms.flatMap(({ id: roomId, newcomers }) =>
-      newcomers.map(({ pilgrimId, openStayId }) => ({
+    assignments: plannedRooms.flatMap(({ id: roomId, assignedPilgrims }) =>
+      assignedPilgrims.map(({ pilgrimId, openStayId }) => ({
         pilgrimId,
         roomId,
         expectedStayId: openStayId,

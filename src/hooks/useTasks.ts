@@ -44,16 +44,16 @@ function useProjectTask(): <TTask extends Task>(task: TTask, readAtMs: number) =
 /** The signed-in staff member's tasks that were open at the last refresh. */
 export function useCachedTasks(): DataSource<Task[]> {
   const { items: tasks, refreshedAtMs } = useStore(useAppServices().stores.taskCache);
-  const project = useProjectTask();
+  const getProjectedTask = useProjectTask();
   return useCacheSource(
-    refreshedAtMs === null ? undefined : tasks.map((task) => project(task, refreshedAtMs)),
+    refreshedAtMs === null ? undefined : tasks.map((task) => getProjectedTask(task, refreshedAtMs)),
     refreshedAtMs ?? undefined,
   );
 }
 
 /** The server's list. For one's own tasks, the cache stands in while it loads and after a failure. */
 export function useTaskList(filters: TaskFilters): DataSource<Task[]> {
-  const project = useProjectTask();
+  const getProjectedTask = useProjectTask();
   const cache = useCachedTasks();
   const isOwnList = filters.assigneeId === useCurrentStaff()?.id;
   const params = toQueryParams(filters);
@@ -67,7 +67,10 @@ export function useTaskList(filters: TaskFilters): DataSource<Task[]> {
       return { ...source, data: cachedTasks, updatedAtMs: cache.updatedAtMs, loadMore: undefined };
     }
   }
-  return { ...source, data: source.data?.map((task) => project(task, source.updatedAtMs)) };
+  return {
+    ...source,
+    data: source.data?.map((task) => getProjectedTask(task, source.updatedAtMs)),
+  };
 }
 
 export interface TaskView extends Task {
@@ -79,15 +82,15 @@ export interface TaskView extends Task {
 
 /** Shows the cached task at once, and the server's copy when that is newer. */
 export function useTask(taskId: string): DataSource<TaskView> {
-  const project = useProjectTask();
+  const getProjectedTask = useProjectTask();
   const opsByRecordId = useEffectiveOps();
   const cache = useCachedTasks();
   const serverSource = useApiQuery([QUERY_SCOPES.tasks, taskId], (api) => api.getTask(taskId));
   const { data: serverTask, error, updatedAtMs } = serverSource;
 
-  const isCacheBest = cache.updatedAtMs > updatedAtMs && !hasErrorCode(error, 'NOT_FOUND');
-  const cachedTask = isCacheBest ? cache.data?.find((task) => task.id === taskId) : undefined;
-  const task = cachedTask ?? (serverTask && project(serverTask, updatedAtMs));
+  const isCacheNewer = cache.updatedAtMs > updatedAtMs && !hasErrorCode(error, 'NOT_FOUND');
+  const cachedTask = isCacheNewer ? cache.data?.find((task) => task.id === taskId) : undefined;
+  const task = cachedTask ?? (serverTask && getProjectedTask(serverTask, updatedAtMs));
   return {
     ...serverSource,
     updatedAtMs: cachedTask ? cache.updatedAtMs : updatedAtMs,

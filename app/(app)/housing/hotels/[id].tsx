@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppScreen } from '../../../../src/components/domain/common/AppScreen';
 import { PendingDataScreen } from '../../../../src/components/domain/common/PendingDataScreen';
-import { HotelGuestList } from '../../../../src/components/domain/housing/HotelGuestList';
+import { HotelOccupantList } from '../../../../src/components/domain/housing/HotelOccupantList';
 import { RoomGrid } from '../../../../src/components/domain/housing/RoomGrid';
 import { RoomingListButton } from '../../../../src/components/domain/housing/RoomingListButton';
 import { SegmentedControl } from '../../../../src/components/ui/SegmentedControl';
@@ -38,7 +38,7 @@ export default function HotelScreen(): ReactNode {
         value={segment}
         onChange={setSegment}
       />
-      {segment === 'rooms' ? <RoomGrid hotel={hotel} /> : <HotelGuestList hotelId={id} />}
+      {segment === 'rooms' ? <RoomGrid hotel={hotel} /> : <HotelOccupantList hotelId={id} />}
     </AppScreen>
   );
 }

@@ -13,9 +13,9 @@ import { ChoiceRow } from '../../../../src/components/ui/ChoiceRow';
 import { EmptyPlaceholder } from '../../../../src/components/ui/EmptyPlaceholder';
 import { SearchField } from '../../../../src/components/ui/SearchField';
 import {
-  listHotelGuests,
+  listHotelOccupants,
   listSwapCandidates,
-  type HotelGuest,
+  type HotelOccupant,
 } from '../../../../src/domain/hotelOccupancy';
 import { useHotelRooms, useSwapStays } from '../../../../src/hooks/useHousing';
 import { useRunAction } from '../../../../src/hooks/useRunAction';
@@ -23,19 +23,19 @@ import { useSearchText } from '../../../../src/hooks/useSearchText';
 import { useFormatters } from '../../../../src/i18n/useFormatters';
 import { layout } from '../../../../src/theme/layout';
 
-function SwapMove({ guest, room }: { guest: HotelGuest; room: Room }): ReactNode {
+function SwapMove({ occupant, room }: { occupant: HotelOccupant; room: Room }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={layout.spreadRow}>
       <AppText color="textMuted" style={layout.shrink}>
-        {guest.fullName}
+        {occupant.fullName}
       </AppText>
       <AppText variant="bodyBold">{t('housing.swap.toRoom', { number: room.number })}</AppText>
     </View>
   );
 }
 
-/** Exchanges a pilgrim's room with that of another guest of the hotel. */
+/** Exchanges a pilgrim's room with that of another occupant of the hotel. */
 export default function SwapRoomsScreen(): ReactNode {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
@@ -44,17 +44,17 @@ export default function SwapRoomsScreen(): ReactNode {
   const source = useHotelRooms(hotelId);
   const runAction = useRunAction();
   const swapStays = useSwapStays();
-  const [partnerStayId, setPartnerStayId] = useState<string | null>(null);
-  const guests = useMemo(() => listHotelGuests(source.data ?? []), [source.data]);
-  const guest = guests.find((other) => other.stayId === stayId);
-  const partner = guests.find((other) => other.stayId === partnerStayId);
+  const [swapTargetStayId, setSwapTargetStayId] = useState<string | null>(null);
+  const occupants = useMemo(() => listHotelOccupants(source.data ?? []), [source.data]);
+  const occupant = occupants.find((other) => other.stayId === stayId);
+  const swapTarget = occupants.find((other) => other.stayId === swapTargetStayId);
   const candidates = useMemo(
-    () => guest && listSwapCandidates(guests, guest, search),
-    [guests, guest, search],
+    () => occupant && listSwapCandidates(occupants, occupant, search),
+    [occupants, occupant, search],
   );
   const title = t('housing.swap.title');
   if (!source.data) return <PendingDataScreen title={title} source={source} />;
-  if (!guest) {
+  if (!occupant) {
     return (
       <AppScreen title={title}>
         <EmptyPlaceholder icon="repeat" tone="neutral" title={t('housing.swap.stayClosed')} />
@@ -71,16 +71,19 @@ export default function SwapRoomsScreen(): ReactNode {
     <AppScreen
       isScrollable={false}
       title={title}
-      subtitle={joinDetails(t('housing.roomTitle', { number: guest.room.number }), guest.fullName)}
+      subtitle={joinDetails(
+        t('housing.roomTitle', { number: occupant.room.number }),
+        occupant.fullName,
+      )}
       source={source}
       footer={
-        partner && (
+        swapTarget && (
           <>
-            <SwapMove guest={guest} room={partner.room} />
-            <SwapMove guest={partner} room={guest.room} />
+            <SwapMove occupant={occupant} room={swapTarget.room} />
+            <SwapMove occupant={swapTarget} room={occupant.room} />
             <AppButton
               label={t('housing.swap.confirm')}
-              onPress={() => confirmSwap(partner.stayId)}
+              onPress={() => confirmSwap(swapTarget.stayId)}
             />
           </>
         )
@@ -101,8 +104,8 @@ export default function SwapRoomsScreen(): ReactNode {
           <ChoiceRow
             label={candidate.fullName}
             description={candidate.groupName ?? t('pilgrims.individual')}
-            isChecked={candidate.stayId === partnerStayId}
-            onPress={() => setPartnerStayId(candidate.stayId)}
+            isChecked={candidate.stayId === swapTargetStayId}
+            onPress={() => setSwapTargetStayId(candidate.stayId)}
           />
         )}
       />

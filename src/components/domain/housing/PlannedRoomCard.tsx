@@ -34,16 +34,17 @@ export function PlannedRoomCard({
           {room.isAccessible && (
             <StatusIndicator icon="accessibility" tone="success" label={t('housing.accessible')} />
           )}
-          {!room.isAccessible && room.newcomers.some((pilgrim) => pilgrim.needsWheelchair) && (
-            <StatusIndicator
-              icon="accessibility"
-              tone="warning"
-              label={t('housing.plan.notAccessible')}
-            />
-          )}
+          {!room.isAccessible &&
+            room.assignedPilgrims.some((pilgrim) => pilgrim.needsWheelchair) && (
+              <StatusIndicator
+                icon="accessibility"
+                tone="warning"
+                label={t('housing.plan.notAccessible')}
+              />
+            )}
         </View>
       </View>
-      <AppText>{joinLines(...room.newcomers.map((pilgrim) => pilgrim.fullName))}</AppText>
+      <AppText>{joinLines(...room.assignedPilgrims.map((pilgrim) => pilgrim.fullName))}</AppText>
     </SurfaceCard>
   );
 }

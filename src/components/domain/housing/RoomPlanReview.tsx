@@ -35,22 +35,22 @@ export function RoomPlanReview({ snapshot, groupName, onReplan }: RoomPlanReview
     () => buildPlanDraft(snapshot, edits),
     [snapshot, edits],
   );
-  const usedRooms = rooms.filter((room) => room.newcomers.length > 0);
+  const usedRooms = rooms.filter((room) => room.assignedPilgrims.length > 0);
   const hotelName = snapshot.hotel.name;
   const subtitle = joinDetails(groupName, hotelName);
 
   function loadEntries(): Promise<RoomingEntry[]> {
     return Promise.resolve(
-      usedRooms.flatMap(({ id: roomId, number: roomNumber, newcomers }) =>
-        newcomers.map((pilgrim) => ({ ...pilgrim, roomId, roomNumber, hotelName })),
+      usedRooms.flatMap(({ id: roomId, number: roomNumber, assignedPilgrims }) =>
+        assignedPilgrims.map((pilgrim) => ({ ...pilgrim, roomId, roomNumber, hotelName })),
       ),
     );
   }
 
-  function openRoom({ number, newcomers }: PlannedRoom): void {
+  function openRoom({ number, assignedPilgrims }: PlannedRoom): void {
     setSelection({
       title: t('housing.roomTitle', { number }),
-      pilgrims: newcomers,
+      pilgrims: assignedPilgrims,
       isAssignable: true,
     });
   }

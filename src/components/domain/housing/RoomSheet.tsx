@@ -6,7 +6,7 @@ import { AppText } from '../../ui/AppText';
 import { ModalSheet } from '../../ui/ModalSheet';
 import { RowGroup } from '../../ui/RowGroup';
 import { BedIcons } from './BedIcons';
-import { GuestActions } from './GuestActions';
+import { OccupantActions } from './OccupantActions';
 import { OccupantListItem } from './OccupantListItem';
 import type { StaySummary } from './StayActions';
 
@@ -26,7 +26,7 @@ export function RoomSheet({ room, hotelName, onClose }: RoomSheetProps): ReactNo
   if (stay) {
     return (
       <ModalSheet title={stay.fullName} onClose={onClose}>
-        <GuestActions stay={stay} onDone={onClose} />
+        <OccupantActions stay={stay} onDone={onClose} />
       </ModalSheet>
     );
   }

@@ -6,10 +6,10 @@ import { useSearchText } from '../../../hooks/useSearchText';
 import { ModalSheet } from '../../ui/ModalSheet';
 import { SearchField } from '../../ui/SearchField';
 import { DataList } from '../common/DataList';
-import { GuestActions } from './GuestActions';
+import { OccupantActions } from './OccupantActions';
 import { OccupantListItem } from './OccupantListItem';
 
-export function HotelGuestList({ hotelId }: { hotelId: string }): ReactNode {
+export function HotelOccupantList({ hotelId }: { hotelId: string }): ReactNode {
   const { t } = useTranslation();
   const { search, fieldProps } = useSearchText();
   const stays = useStayList({ hotelId, search });
@@ -34,7 +34,7 @@ export function HotelGuestList({ hotelId }: { hotelId: string }): ReactNode {
       />
       {selectedStay && (
         <ModalSheet title={selectedStay.fullName} onClose={closeSheet}>
-          <GuestActions stay={selectedStay} onDone={closeSheet} />
+          <OccupantActions stay={selectedStay} onDone={closeSheet} />
         </ModalSheet>
       )}
     </>

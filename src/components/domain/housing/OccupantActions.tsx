@@ -5,8 +5,8 @@ import { AppButton } from '../../ui/AppButton';
 import { AppText } from '../../ui/AppText';
 import { StayActions, type StaySummary } from './StayActions';
 
-/** A stay's actions on its hotel's screen, where it can also be swapped with another guest's. */
-export function GuestActions({
+/** A stay's actions on its hotel's screen, where it can also be swapped with another occupant's. */
+export function OccupantActions({
   stay,
   onDone,
 }: {
