@@ -38,9 +38,14 @@ export function MeetingListItem({ meeting }: { meeting: Meeting }): ReactNode {
           <AppText variant="bodyBold" numberOfLines={3}>
             {meeting.title}
           </AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
-            {joinDetails(timeRange, meeting.place)}
+          <AppText variant="caption" color="textMuted">
+            {joinDetails(timeRange)}
           </AppText>
+          {!!meeting.place && (
+            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+              {joinDetails(meeting.place)}
+            </AppText>
+          )}
         </View>
       </View>
       <View style={layout.spreadRow}>

@@ -12,9 +12,7 @@ import { AppText } from '../../ui/AppText';
 import { SurfaceCard } from '../../ui/SurfaceCard';
 import { ChartFrame, useChartTheme } from './ChartFrame';
 
-const CHART_HEIGHT = 200;
-/** Leaves room above the tallest bar for its count. */
-const Y_AXIS_HEADROOM = 1.15;
+const CHART_HEIGHT = 180;
 
 interface KindChartProps {
   summary: TaskSummary;
@@ -43,11 +41,11 @@ export function KindChart({ summary, onSelect }: KindChartProps): ReactNode {
                 yKey="count"
                 width={width}
                 height={CHART_HEIGHT}
-                yDomain={[0, Math.max(...bars.map((bar) => bar.count)) * Y_AXIS_HEADROOM]}
+                yDomain={[0, Math.max(...bars.map((bar) => bar.count))]}
                 barRadius={10}
                 barWidthRatio={0.6}
-                formatYLabel={formatNumber}
-                showValuesOnTopOfBars
+                // Hidden axis labels still take width, which would shift the bars off their columns.
+                formatYLabel={() => ''}
                 showHorizontalGridLines={false}
                 showXAxisLabels={false}
                 showYAxisLabels={false}
@@ -65,6 +63,9 @@ export function KindChart({ summary, onSelect }: KindChartProps): ReactNode {
               onPress={() => onSelect(kind)}
               style={styles.column}
             >
+              <AppText variant="code" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                {formatNumber(count)}
+              </AppText>
               <AppText
                 variant="small"
                 color="textMuted"
@@ -84,5 +85,5 @@ export function KindChart({ summary, onSelect }: KindChartProps): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.gap, paddingHorizontal: spacing.tight },
   columns: { flexDirection: 'row', paddingHorizontal: spacing.medium },
-  column: { flex: 1, paddingTop: CHART_HEIGHT - spacing.gutter },
+  column: { flex: 1, paddingTop: CHART_HEIGHT - spacing.section },
 });
