@@ -25,7 +25,7 @@ test('no meetings links an admin to Admin', async () => {
 test('an item shows its date, Riyadh times, status and participant count', async () => {
   await renderScreen('/meetings', { responses: { 'GET /meetings': buildPage([buildMeeting()]) } });
   expect(await screen.findByRole('button', { name: /Shift hand-over/ })).toHaveTextContent(
-    /21Apr.*18:00–18:20 · Gate 4.*Scheduled1 participant/,
+    /21Apr.*18:00–18:20Gate 4.*Scheduled1 participant/,
   );
 });
 
