@@ -62,8 +62,9 @@ export async function startServer(
     httpServer,
     (request) => !options.requiresSecureSockets || isSecureRequest(app, request),
   );
-  await once(httpServer.listen(options.port, options.host), 'listening');
   const scheduler = options.scheduledJobs && (await startScheduler(runtime, options.scheduledJobs));
+  // Listen last: no request may be in flight before the caller can register `stop`.
+  await once(httpServer.listen(options.port, options.host), 'listening');
 
   return {
     port: (httpServer.address() as AddressInfo).port,
