@@ -28,7 +28,7 @@ const SUPERVISOR_IDS = splitWords(`
 const LEAD_IDS = splitWords(`
   createTask updateTask deleteTask listWorkloads createMeeting deleteMeeting sendNotice`);
 const ADMIN_IDS = splitWords(`
-  createFlight updateFlight deleteFlight syncFlights createGuide updateGuide deleteGuide
+  createFlight updateFlight deleteFlight syncFlights createGuide updateGuide deleteGuide assignGuide
   createHotel updateHotel deleteHotel createRoom updateRoom deleteRoom createRoomRange
   createPilgrim updatePilgrim deletePilgrim importPilgrims importFlights readWorkbook
   createStaff updateStaff deleteStaff createTeam updateTeam deleteTeam getSetupStatus`);

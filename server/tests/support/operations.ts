@@ -103,7 +103,7 @@ export async function createSampleRequests(admin: SignedInClient, colleague: Sig
       columnMappings: [{ columnIndex: 0, field: 'flightCode' }],
     },
     groups: pilgrim,
-    guides: guide,
+    guides: { ...guide, flightId: flight.id, groupName: pilgrim.groupName },
     hotels: { id: room.hotelId, city: 'Makkah', name: 'Ajyad' },
     issues: issue,
     meetings: meeting,
