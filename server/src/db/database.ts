@@ -20,8 +20,9 @@ export function createPool(
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // The default random_page_cost assumes spinning disks and scans all pilgrims for one day's.
-    // JIT compilation takes longer than any query here.
-    options: '-c random_page_cost=1.1 -c jit=off -c timezone=UTC',
+    // JIT compilation and parallel workers take longer to start than the queries here take to run.
+    options:
+      '-c random_page_cost=1.1 -c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC',
   });
   // An `error` event without a listener terminates the process.
   const logConnectionError = (error: Error): void =>

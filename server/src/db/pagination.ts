@@ -50,9 +50,18 @@ function filterAfterCursor<TRow>(
 ): SQL | undefined {
   if (cursor === undefined) return undefined;
   const expressions = order.keys.map((key) => key.expression);
-  const operator = sql.raw(order.isDescending ? '<' : '>');
-  // Drizzle renders an array as a row constructor: (a, b) > ($1, $2).
-  return sql`${expressions} ${operator} ${decodeCursor(cursor, order)}`;
+  const values = decodeCursor(cursor, order);
+  const operator = sql.raw(order.isDescending ? '<=' : '>=');
+  // Drizzle renders an array as a row constructor: (a, b) >= ($1, $2).
+  const compareKeys = (keyCount: number): SQL =>
+    sql`${expressions.slice(0, keyCount)} ${operator} ${values.slice(0, keyCount)}`;
+  return and(
+    // Not one strict comparison: the planner estimates it by the first key, as if no rows tied.
+    compareKeys(values.length),
+    sql`${expressions} <> ${values}`,
+    // Redundant, but an index can serve it even if the last key belongs to a joined table.
+    values.length > 1 ? compareKeys(values.length - 1) : undefined,
+  );
 }
 
 /** Reads one page by keyset, so the last page costs the same as the first. */

@@ -18,11 +18,15 @@ import { pilgrims } from './pilgrims.ts';
 export const cityEnum = pgEnum('city', CITIES);
 export const roomGenderEnum = pgEnum('room_gender', ROOM_GENDERS);
 
-export const hotels = pgTable('hotels', {
-  id: createIdColumn(),
-  city: cityEnum().notNull(),
-  name: text().notNull(),
-});
+export const hotels = pgTable(
+  'hotels',
+  {
+    id: createIdColumn(),
+    city: cityEnum().notNull(),
+    name: text().notNull(),
+  },
+  (table) => [index('hotels_name').on(table.name, table.id)],
+);
 
 export const rooms = pgTable(
   'rooms',

@@ -35,7 +35,7 @@ export const notifications = pgTable(
     createdAt: createTimestampColumn().notNull(),
   },
   (table) => [
-    index('notifications_created').on(table.createdAt, table.id),
+    // No index on `createdAt` alone: the planner would scan everyone's notifications for one reader's.
     index('notifications_audience').on(notificationAudienceId, table.createdAt),
     index('notifications_notice_sender')
       .on(table.senderId, table.createdAt)

@@ -1,4 +1,5 @@
-import { count, eq, isNull, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { count, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { countWhere } from '../../db/conditions.ts';
 import { definePreparedQuery, type Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/records.ts';
 import { flights, pilgrims } from '../../db/schema/index.ts';
@@ -13,10 +14,6 @@ import { countGuidesOnDuty } from '../guides/service.ts';
 import { countOpenIssues } from '../issues/queries.ts';
 import { toHijriDate } from './hijriDate.ts';
 import type { Dashboard, DayInfo } from './schemas.ts';
-
-function countWhere(condition: SQLWrapper): SQL<number> {
-  return sql`count(*) filter (where ${condition})`.mapWith(Number);
-}
 
 function selectPilgrimCounts(db: Database, filter: SQL) {
   return db

@@ -9,9 +9,11 @@ import {
   ne,
   or,
   sql,
+  type Placeholder,
   type SQL,
 } from 'drizzle-orm';
 import { filterEquals } from '../../db/conditions.ts';
+import { definePreparedQuery } from '../../db/database.ts';
 import { selectPage, type Page, type SortOrder } from '../../db/pagination.ts';
 import { getOnlyRow, requireRecord } from '../../db/records.ts';
 import {
@@ -27,7 +29,6 @@ import { ApiError } from '../../http/apiError.ts';
 import type { ActorContext } from '../../http/defineRoute.ts';
 import { timestampSchema } from '../../http/fieldSchemas.ts';
 import { DAY_MS } from '../../rules/operationalDay.ts';
-import type { Actor } from '../auth/sessions.ts';
 import type { Notification, NotificationQuery, ReadReceipts } from './schemas.ts';
 
 /** Bounds the count that every phone polls, so that its cost does not grow over the season. */
@@ -48,8 +49,14 @@ const newestFirstOrder: SortOrder<Notification> = {
   ],
 };
 
+/** An actor's ids, or a prepared query's placeholders for them. */
+interface Reader {
+  id: string | Placeholder;
+  teamId: string | Placeholder | null;
+}
+
 /** A notice goes to its audience and its sender; anything else to its audience without its sender. */
-export function filterVisibleTo({ id, teamId }: Actor): SQL | undefined {
+export function filterVisibleTo({ id, teamId }: Reader): SQL | undefined {
   const { messageKey, senderId } = notifications;
   const isNotice = isNull(messageKey);
   const audienceIds = [EVERYONE_AUDIENCE_ID, id, teamId].filter(
@@ -62,7 +69,7 @@ export function filterVisibleTo({ id, teamId }: Actor): SQL | undefined {
   return and(concernsActor, or(isNotice, sql`${senderId} is distinct from ${id}`));
 }
 
-export function matchReadsOf({ id }: Actor): SQL | undefined {
+export function matchReadsOf({ id }: Reader): SQL | undefined {
   return and(
     eq(notificationReads.notificationId, notifications.id),
     eq(notificationReads.staffId, id),
@@ -100,19 +107,24 @@ export async function getNotification(context: ActorContext, id: string): Promis
   return requireRecord(await selectNotifications(context).where(filter), notifications, id);
 }
 
+const prepareUnreadCountQuery = definePreparedQuery((db) => {
+  const reader = { id: sql.placeholder('id'), teamId: sql.placeholder('teamId') };
+  const isRecent = gte(notifications.createdAt, sql.placeholder('windowStart'));
+  return db
+    .select({ unreadCount: count() })
+    .from(notifications)
+    .leftJoin(notificationReads, matchReadsOf(reader))
+    .where(and(filterVisibleTo(reader), isRecent, isUnread))
+    .prepare('count_unread_notifications');
+});
+
 export async function countUnread({
   db,
   now,
   actor,
 }: ActorContext): Promise<{ unreadCount: number }> {
   const windowStart = new Date(now.getTime() - UNREAD_COUNT_DAYS * DAY_MS);
-  return getOnlyRow(
-    await db
-      .select({ unreadCount: count() })
-      .from(notifications)
-      .leftJoin(notificationReads, matchReadsOf(actor))
-      .where(and(filterVisibleTo(actor), gte(notifications.createdAt, windowStart), isUnread)),
-  );
+  return getOnlyRow(await prepareUnreadCountQuery(db).execute({ ...actor, windowStart }));
 }
 
 export async function getReadReceipts(context: ActorContext, id: string): Promise<ReadReceipts> {

@@ -1,5 +1,5 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { filterEquals } from '../../db/conditions.ts';
+import { filterEquals, matchAny } from '../../db/conditions.ts';
 import { definePreparedQuery, type Database } from '../../db/database.ts';
 import { selectPage, type Page, type SortOrder } from '../../db/pagination.ts';
 import { requireRecord } from '../../db/records.ts';
@@ -12,14 +12,17 @@ import { filterBySearch, planSearch } from './search.ts';
 
 export type PilgrimRow = typeof pilgrims.$inferSelect;
 
-const nameOrder: SortOrder<Pilgrim> = {
+/** A pilgrim's flight id, or their arrival date without a flight. */
+export const pilgrimArrivalId = sql<string>`coalesce(${pilgrims.flightId}::text, ${pilgrims.arrivalDate}::text)`;
+
+const nameOrder: SortOrder<Pick<Pilgrim, 'id' | 'fullName'>> = {
   keys: [
     { expression: pilgrims.fullName, schema: textSchema, getValue: (pilgrim) => pilgrim.fullName },
     createIdSortKey(pilgrims),
   ],
 };
 
-export const idOrder: SortOrder<Pilgrim> = { keys: [createIdSortKey(pilgrims)] };
+export const idOrder: SortOrder<Pick<Pilgrim, 'id'>> = { keys: [createIdSortKey(pilgrims)] };
 
 /** Selects API `Pilgrim` records; the caller adds the filter. */
 export function selectPilgrims(db: Database) {
@@ -87,7 +90,15 @@ export async function listPilgrims(db: Database, query: PilgrimQuery): Promise<P
   // spread evenly.
   const coversSeason = !query.groupName && query.status !== 'received';
   const order = search.isCommon && coversSeason ? idOrder : nameOrder;
-  return selectPage(selectPilgrims(db), filter, order, query);
+  // The page is chosen first, so that only its rows are joined and not every match.
+  const keySelect = db.select({ id: pilgrims.id, fullName: pilgrims.fullName }).from(pilgrims);
+  const keyPage = await selectPage(keySelect, filter, order, query);
+  const isOnPage = matchAny(
+    pilgrims.id,
+    keyPage.items.map(({ id }) => id),
+  );
+  const { items } = await selectPage(selectPilgrims(db), isOnPage, order, query);
+  return { items, nextCursor: keyPage.nextCursor };
 }
 
 /** Locks a pilgrim until the transaction ends. Lock pilgrims before rooms, to avoid deadlocks. */

@@ -1,9 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
-import { pilgrims } from '../../db/schema/index.ts';
+import { pilgrimEvents, pilgrims } from '../../db/schema/index.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { ActorContext } from '../../http/defineRoute.ts';
-import { recordPilgrimEvents, resolveActionTime } from '../pilgrims/history.ts';
+import { resolveActionTime } from '../pilgrims/history.ts';
 import { getPilgrim } from '../pilgrims/queries.ts';
 import type { Pilgrim } from '../pilgrims/schemas.ts';
 
@@ -21,19 +21,30 @@ const prepareReceiveUpdate = definePreparedQuery((db) =>
     .prepare('receive_pilgrim'),
 );
 
+const prepareEventInsert = definePreparedQuery((db) =>
+  db
+    .insert(pilgrimEvents)
+    .values({
+      pilgrimId: sql.placeholder('pilgrimId'),
+      kind: 'received',
+      at: sql.placeholder('receivedAt'),
+      byStaff: sql.placeholder('receivedBy'),
+    })
+    .prepare('insert_receive_event'),
+);
+
 export async function receivePilgrim(
-  context: ActorContext,
+  { db, actor, now, idempotencyKey }: ActorContext,
   pilgrimId: string,
   reportedTime?: Date | null,
 ): Promise<Pilgrim> {
-  const { db, actor, now, idempotencyKey = null } = context;
-  const receivedAt = resolveActionTime(reportedTime, now);
-  const { rowCount } = await prepareReceiveUpdate(db).execute({
+  const values = {
     pilgrimId,
-    receivedAt,
+    receivedAt: resolveActionTime(reportedTime, now),
     receivedBy: actor.id,
-    receiveOpId: idempotencyKey,
-  });
+    receiveOpId: idempotencyKey ?? null,
+  };
+  const { rowCount } = await prepareReceiveUpdate(db).execute(values);
   const pilgrim = await getPilgrim(db, pilgrimId);
   if (rowCount === 0) {
     throw new ApiError(
@@ -45,6 +56,6 @@ export async function receivePilgrim(
       },
     );
   }
-  await recordPilgrimEvents(context, [{ pilgrimId, kind: 'received', at: receivedAt }]);
+  await prepareEventInsert(db).execute(values);
   return pilgrim;
 }

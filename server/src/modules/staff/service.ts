@@ -1,7 +1,7 @@
 import * as argon2 from '@node-rs/argon2';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { filterContains, filterEquals } from '../../db/conditions.ts';
-import type { Database } from '../../db/database.ts';
+import { definePreparedQuery, type Database } from '../../db/database.ts';
 import { acquireTransactionLock } from '../../db/locks.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
 import { deleteRecord, getOnlyRow, requireRecord, updateRecord } from '../../db/records.ts';
@@ -31,8 +31,14 @@ function selectStaff(db: Database) {
     .leftJoin(teams, eq(teams.id, staff.teamId));
 }
 
+const prepareStaffQuery = definePreparedQuery((db) =>
+  selectStaff(db)
+    .where(eq(staff.id, sql.placeholder('id')))
+    .prepare('select_staff'),
+);
+
 export async function getStaff(db: Database, id: string): Promise<Staff> {
-  return requireRecord(await selectStaff(db).where(eq(staff.id, id)), staff, id);
+  return requireRecord(await prepareStaffQuery(db).execute({ id }), staff, id);
 }
 
 export function listStaff(db: Database, query: StaffQuery): Promise<Page<Staff>> {

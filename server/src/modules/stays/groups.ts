@@ -1,14 +1,13 @@
 import { and, count, eq, exists, gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
-import { filterEquals, matchAny } from '../../db/conditions.ts';
+import { countWhere, filterEquals, matchAny } from '../../db/conditions.ts';
 import type { Database } from '../../db/database.ts';
 import { selectPage, type Page, type SortOrder } from '../../db/pagination.ts';
 import { flights, pilgrims } from '../../db/schema/index.ts';
 import { textSchema, timestampSchema, type SearchQuery } from '../../http/fieldSchemas.ts';
-import type { PilgrimStatus } from '../../rules/enums.ts';
 import { HOUR_MS, OPERATIONAL_TIME_ZONE } from '../../rules/operationalDay.ts';
 import { toComparisonKey } from '../../rules/text.ts';
 import type { ServiceContext } from '../../runtime.ts';
-import { idOrder, selectPilgrims } from '../pilgrims/queries.ts';
+import { idOrder, pilgrimArrivalId, selectPilgrims } from '../pilgrims/queries.ts';
 import type { Pilgrim } from '../pilgrims/schemas.ts';
 import { filterBySearch, planSearch } from '../pilgrims/search.ts';
 import type { GroupArrival, GroupFilter, GroupMemberQuery } from './groupSchemas.ts';
@@ -18,7 +17,6 @@ const MAX_EARLY_ARRIVAL_MS = 24 * HOUR_MS;
 
 type Arrival = Omit<GroupArrival, 'groups'>;
 
-const pilgrimArrivalId = sql<string>`coalesce(${pilgrims.flightId}::text, ${pilgrims.arrivalDate}::text)`;
 // `expected` is the first status, and an index can serve `>` but not `<>`.
 const isReceivedGroupMember = and(isNotNull(pilgrims.groupKey), gt(pilgrims.status, 'expected'));
 
@@ -51,7 +49,8 @@ function buildArrivalsSubquery(db: Database) {
       flightId: sql<string | null>`null::uuid`,
       flightCode: sql<string | null>`null::text`,
       arrivalDate: pilgrims.arrivalDate,
-      arrivalAt: sql<Date>`${pilgrims.arrivalDate}::timestamp at time zone ${OPERATIONAL_TIME_ZONE}`,
+      // As an aggregate, it is computed once per date and not for each pilgrim.
+      arrivalAt: sql<Date>`min(${pilgrims.arrivalDate})::timestamp at time zone ${OPERATIONAL_TIME_ZONE}`,
     })
     .from(pilgrims)
     .where(isNotNull(pilgrims.arrivalDate))
@@ -82,10 +81,11 @@ async function listArrivals(
       .select({ arrivalId: pilgrimArrivalId })
       .from(pilgrims)
       .where(and(condition, isReceivedGroupMember, search.filter));
-  // An indexed search runs once for all arrivals; any other stops at each arrival's first match.
+  // An indexed search runs once for all arrivals (`is true` keeps it from becoming a join). Any
+  // other stops at each arrival's first match.
   const hasMember =
     search.filter && !search.isCommon
-      ? sql`${arrivals.id} in (select unnest(array${selectMembers()}))`
+      ? sql`(${arrivals.id} in ${selectMembers()}) is true`
       : or(
           exists(selectMembers(eq(pilgrims.flightId, arrivals.flightId))),
           exists(selectMembers(eq(pilgrims.arrivalDate, arrivals.arrivalDate))),
@@ -95,10 +95,6 @@ async function listArrivals(
     hasMember,
   );
   return selectPage(db.select().from(arrivals), filter, latestFirst, query);
-}
-
-function countWithStatus(status: PilgrimStatus): SQL<number> {
-  return sql<number>`(count(*) filter (where ${eq(pilgrims.status, status)}))::int`;
 }
 
 /**
@@ -112,21 +108,23 @@ export async function listGroupArrivals(
   const page = await listArrivals(context, query);
   const flightIds = page.items.flatMap((arrival) => arrival.flightId ?? []);
   const arrivalDates = page.items.flatMap((arrival) => arrival.arrivalDate ?? []);
+  // Byte order sorts several times faster than the database's collation.
+  const groupKey = sql`${pilgrims.groupKey} collate "C"`;
   const rows = await context.db
     .select({
       arrivalId: pilgrimArrivalId,
       summary: {
         groupName: sql<string>`mode() within group (order by ${pilgrims.groupName})`,
         pilgrimCount: count(),
-        awaitingRoomCount: countWithStatus('received'),
-        housedCount: countWithStatus('housed'),
+        awaitingRoomCount: countWhere(eq(pilgrims.status, 'received')),
+        housedCount: countWhere(eq(pilgrims.status, 'housed')),
       },
     })
     .from(pilgrims)
     .where(or(matchAny(pilgrims.flightId, flightIds), matchAny(pilgrims.arrivalDate, arrivalDates)))
-    .groupBy(pilgrims.flightId, pilgrims.arrivalDate, pilgrims.groupKey)
+    .groupBy(pilgrims.flightId, pilgrims.arrivalDate, groupKey)
     .having(sql`bool_or(${and(isReceivedGroupMember, filterBySearch(query.search))})`)
-    .orderBy(sql`length(${pilgrims.groupKey})`, pilgrims.groupKey);
+    .orderBy(sql`length(${groupKey})`, groupKey);
   const rowsByArrivalId = Map.groupBy(rows, (row) => row.arrivalId);
   const items = page.items.map((arrival) => ({
     ...arrival,

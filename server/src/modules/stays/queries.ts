@@ -5,7 +5,7 @@ import { selectPage, type Page, type SortOrder } from '../../db/pagination.ts';
 import { requireRecord } from '../../db/records.ts';
 import { hotels, pilgrims, rooms, stays } from '../../db/schema/index.ts';
 import { createIdSortKey } from '../../db/sortOrders.ts';
-import { planSearch } from '../pilgrims/search.ts';
+import { filterBySearch, planSearch } from '../pilgrims/search.ts';
 import { createRoomNumberSortKeys } from '../rooms/service.ts';
 import { filterByGroup } from './groups.ts';
 import { createRecordLookup } from './recordLookup.ts';
@@ -66,10 +66,10 @@ export async function findOpenStay(db: Database, pilgrimId: string): Promise<Sta
 export async function listOpenStays(db: Database, query: StayQuery): Promise<Page<Stay>> {
   const filter = and(
     isNull(stays.checkOutAt),
-    filterEquals(rooms.hotelId, query.hotelId),
+    filterEquals(stays.hotelId, query.hotelId),
     filterEquals(stays.pilgrimId, query.pilgrimId),
     filterByGroup(query),
-    (await planSearch(db, query.search)).filter,
+    query.hotelId ? filterBySearch(query.search) : (await planSearch(db, query.search)).filter,
   );
   return selectPage(selectStays(db), filter, roomNumberOrder, query);
 }

@@ -1,9 +1,27 @@
 import { and, lt, sql } from 'drizzle-orm';
-import { filterEquals, matchAny } from '../../db/conditions.ts';
+import { matchAny } from '../../db/conditions.ts';
+import { definePreparedQuery } from '../../db/database.ts';
 import { taskEvents, tasks } from '../../db/schema/index.ts';
 import { MAX_BATCH_SIZE } from '../../rules/limits.ts';
 import type { ServiceContext } from '../../runtime.ts';
 import { createNotifications } from '../notifications/createNotifications.ts';
+
+// A concurrent caller waits for the row locks, and then finds that the rows no longer match.
+const prepareOverdueQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(tasks)
+    .where(
+      and(
+        sql`${tasks.status} <> 'done' and not ${tasks.isDelayRecorded}`,
+        lt(tasks.dueAt, sql.placeholder('now')),
+        sql`${tasks.id} = coalesce(${sql.placeholder('taskId')}, ${tasks.id})`,
+      ),
+    )
+    .orderBy(tasks.id)
+    .for('no key update')
+    .prepare('lock_overdue_tasks'),
+);
 
 async function delayTasks(
   { db, now, publishEvent }: ServiceContext,
@@ -40,19 +58,7 @@ async function delayTasks(
  * that no response depends on when the scheduled job last ran.
  */
 export async function markOverdueTasks(context: ServiceContext, taskId?: string): Promise<void> {
-  // A concurrent caller waits for the row locks, and then finds that the rows no longer match.
-  const overdueTasks = await context.db
-    .select()
-    .from(tasks)
-    .where(
-      and(
-        sql`${tasks.status} <> 'done' and not ${tasks.isDelayRecorded}`,
-        lt(tasks.dueAt, context.now),
-        filterEquals(tasks.id, taskId),
-      ),
-    )
-    .orderBy(tasks.id)
-    .for('no key update');
+  const overdueTasks = await prepareOverdueQuery(context.db).execute({ now: context.now, taskId });
   for (let startIndex = 0; startIndex < overdueTasks.length; startIndex += MAX_BATCH_SIZE) {
     await delayTasks(context, overdueTasks.slice(startIndex, startIndex + MAX_BATCH_SIZE));
   }

@@ -1,5 +1,6 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { count, eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { countWhere } from '../../db/conditions.ts';
 import { selectPage, type Page, type SortOrder } from '../../db/pagination.ts';
 import { staff, tasks } from '../../db/schema/index.ts';
 import { idSchema } from '../../http/fieldSchemas.ts';
@@ -43,9 +44,7 @@ export async function listWorkloads(
     .select({
       assigneeId: tasks.assigneeId,
       openCount: count().as('open_count'),
-      delayedCount: sql`count(*) filter (where ${tasks.status} = 'delayed')`
-        .mapWith(Number)
-        .as('delayed_count'),
+      delayedCount: countWhere(eq(tasks.status, 'delayed')).as('delayed_count'),
     })
     .from(tasks)
     .where(filterTasks({ ...query, isOpen: true }))
