@@ -76,7 +76,7 @@ test('confirming without a connection says "Connection needed"', async ({ phone,
   await chooseRoom(phone, room);
   await phone.setOffline(true);
   await phone.pressButton('Confirm check-in');
-  await expect(phone.getText(/^Connection needed/)).toBeVisible();
+  await expect(phone.getText('Connection needed. Try again when you have a signal.')).toBeVisible();
 });
 
 test('a move puts the pilgrim in the new room', async ({ phone, admin }) => {

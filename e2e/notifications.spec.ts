@@ -64,7 +64,7 @@ test('one flight alert reads in Arabic on one phone and Indonesian on another', 
     {
       phone: await addPhone('ar'),
       account: lead,
-      expectedTitle: /الرحلة .XY207. متأخرة .40. دقيقة/,
+      expectedTitle: /الرحلة \p{Cf}+XY207\p{Cf} متأخرة \p{Cf}+40\p{Cf} دقيقة/u,
     },
     { phone: await addPhone('id'), account: supervisor, expectedTitle: /XY207 terlambat 40 menit/ },
   ];

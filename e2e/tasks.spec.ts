@@ -113,8 +113,13 @@ test('in Arabic each bar stands over its own label', async ({ addPhone, lead }) 
   const phone = await addPhone('ar');
   await phone.signIn(lead);
   await phone.launch('/tasks/dashboard');
-  const countBox = await phone.page.locator('svg text', { hasText: /^2$/ }).boundingBox();
+  const bars = phone.page.getByTestId(/^bar-chart-bar/);
+  await bars.first().waitFor({ state: 'attached' });
+  const barBoxes = await bars.evaluateAll((elements) =>
+    elements.map((element) => element.getBoundingClientRect().toJSON()),
+  );
+  const [tallestBar] = barBoxes.sort((first, second) => second.height - first.height);
   const columnBox = await phone.getButton('البرنامج: 2').boundingBox();
-  expect(countBox.x).toBeGreaterThan(columnBox.x);
-  expect(countBox.x).toBeLessThan(columnBox.x + columnBox.width);
+  const centerOffset = tallestBar.x + tallestBar.width / 2 - (columnBox.x + columnBox.width / 2);
+  expect(Math.abs(centerOffset)).toBeLessThan(5);
 });
