@@ -11,9 +11,6 @@ import { createRouter } from './http/router.ts';
 import { routes } from './routes.ts';
 import type { Runtime } from './runtime.ts';
 
-/** zlib's default of 16 KB makes a large response take many more socket writes. */
-const COMPRESSION_OPTIONS = { chunkSize: 64 * 1024 };
-
 export interface AppOptions {
   /** Runs before the routes: the HTTPS check in production, CORS in development. */
   entryMiddleware?: express.RequestHandler;
@@ -28,12 +25,7 @@ export function createApp(
   const app = express();
   app.set('trust proxy', trustProxy);
   app.set('etag', false);
-  app.use(
-    createRequestLogger(runtime.logger),
-    helmet(),
-    disableCaching,
-    compression(COMPRESSION_OPTIONS),
-  );
+  app.use(createRequestLogger(runtime.logger), helmet(), disableCaching, compression());
   if (entryMiddleware) app.use(entryMiddleware);
   app.use(createRouter(runtime, routes), rejectUnknownRoute);
   app.use(createErrorHandler(runtime.logger));

@@ -2,7 +2,7 @@ import { count, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { countWhere } from '../../db/conditions.ts';
 import { definePreparedQuery, type Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/records.ts';
-import { flights, pilgrims } from '../../db/schema/index.ts';
+import { flights, guides, issues, pilgrims } from '../../db/schema/index.ts';
 import {
   mergeFlightCounts,
   sumDashboardTotals,
@@ -10,8 +10,6 @@ import {
 } from '../../rules/dashboardTotals.ts';
 import { getDayRange } from '../../rules/operationalDay.ts';
 import { arrivesInRange, flightColumns } from '../flights/service.ts';
-import { countGuidesOnDuty } from '../guides/service.ts';
-import { countOpenIssues } from '../issues/queries.ts';
 import { toHijriDate } from './hijriDate.ts';
 import type { Dashboard, DayInfo } from './schemas.ts';
 
@@ -46,13 +44,17 @@ const prepareDateCountsQuery = definePreparedQuery((db) =>
   ),
 );
 
+const prepareDayCountsQuery = definePreparedQuery((db) =>
+  db
+    .select({ guideCount: count(), openIssueCount: db.$count(issues, isNull(issues.resolvedAt)) })
+    .from(guides)
+    .where(eq(guides.onDutyDate, sql.placeholder('date')))
+    .prepare('count_guides_and_open_issues'),
+);
+
 export async function getDayInfo(db: Database, date: string): Promise<DayInfo> {
-  return {
-    date,
-    hijriDate: toHijriDate(date),
-    guideCount: await countGuidesOnDuty(db, date),
-    openIssueCount: await countOpenIssues(db),
-  };
+  const counts = getOnlyRow(await prepareDayCountsQuery(db).execute({ date }));
+  return { date, hijriDate: toHijriDate(date), ...counts };
 }
 
 export async function getDashboard(db: Database, date: string): Promise<Dashboard> {

@@ -1,6 +1,6 @@
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { filterContains, filterEquals } from '../../db/conditions.ts';
-import { definePreparedQuery, type Database } from '../../db/database.ts';
+import type { Database } from '../../db/database.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
 import { getOnlyRow, requireRecord } from '../../db/records.ts';
 import { guides } from '../../db/schema/index.ts';
@@ -17,18 +17,6 @@ export function listGuides(db: Database, query: GuideQuery): Promise<Page<Guide>
     filterEquals(guides.onDutyDate, query.onDutyDate),
   );
   return selectPage(db.select().from(guides), filter, createNameOrder(guides), query);
-}
-
-const prepareOnDutyCountQuery = definePreparedQuery((db) =>
-  db
-    .select({ guideCount: count() })
-    .from(guides)
-    .where(eq(guides.onDutyDate, sql.placeholder('date')))
-    .prepare('count_guides_on_duty'),
-);
-
-export async function countGuidesOnDuty(db: Database, date: string): Promise<number> {
-  return getOnlyRow(await prepareOnDutyCountQuery(db).execute({ date })).guideCount;
 }
 
 export async function createGuide(db: Database, input: GuideInput): Promise<Guide> {

@@ -1,7 +1,7 @@
-import { count, eq, getTableColumns, isNull } from 'drizzle-orm';
-import { definePreparedQuery, type Database } from '../../db/database.ts';
+import { eq, getTableColumns, isNull } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
 import { selectPage, type Page, type PageQuery, type SortOrder } from '../../db/pagination.ts';
-import { getOnlyRow, requireRecord } from '../../db/records.ts';
+import { requireRecord } from '../../db/records.ts';
 import { issues, pilgrims, staff } from '../../db/schema/index.ts';
 import { createIdSortKey } from '../../db/sortOrders.ts';
 import { timestampSchema } from '../../http/fieldSchemas.ts';
@@ -37,16 +37,4 @@ export async function getIssue(db: Database, id: string): Promise<Issue> {
 
 export function listOpenIssues(db: Database, query: PageQuery): Promise<Page<Issue>> {
   return selectPage(selectIssues(db), isNull(issues.resolvedAt), newestFirst, query);
-}
-
-const prepareOpenCountQuery = definePreparedQuery((db) =>
-  db
-    .select({ issueCount: count() })
-    .from(issues)
-    .where(isNull(issues.resolvedAt))
-    .prepare('count_open_issues'),
-);
-
-export async function countOpenIssues(db: Database): Promise<number> {
-  return getOnlyRow(await prepareOpenCountQuery(db).execute()).issueCount;
 }
