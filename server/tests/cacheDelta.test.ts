@@ -18,7 +18,7 @@ async function getCurrentCursor(client) {
   const hasChanges = async () => {
     const delta = await getDelta(client, cursor);
     cursor = delta.cursor;
-    return delta.pilgrims.length > 0;
+    return delta.pilgrims.length + delta.receives.length > 0;
   };
   await expect.poll(hasChanges, { timeout: 50_000 }).toBe(false);
   return cursor;
@@ -41,7 +41,32 @@ test('resets for a cursor of another sync epoch', async ({ admin }) => {
 test('returns only the pilgrims changed since the cursor', async ({ admin }) => {
   const [pilgrim] = await createMany(2, () => createTestPilgrim(admin));
   const cursor = await getCurrentCursor(admin);
-  const { body: receivedPilgrim } = await admin.post(`/pilgrims/${pilgrim.id}/receive`);
+  const { body: editedPilgrim } = await admin.patch(`/pilgrims/${pilgrim.id}`, { birthYear: 1960 });
+  expect((await getDelta(admin, cursor)).pilgrims).toEqual([editedPilgrim]);
+});
+
+test('returns a receive as the fields that it sets', async ({ admin }) => {
+  const { id } = await createTestPilgrim(admin);
+  const cursor = await getCurrentCursor(admin);
+  await admin.post(`/pilgrims/${id}/receive`, { receivedAt: '2026-04-22T09:00:00.123Z' });
+  expect(await getDelta(admin, cursor)).toMatchObject({
+    pilgrims: [],
+    receives: [
+      {
+        receivedBy: admin.staff.id,
+        receivedByName: admin.staff.name,
+        pilgrimIds: [id],
+        times: ['2026-04-22T09:00:00.123+00:00'],
+      },
+    ],
+  });
+});
+
+test('returns the whole pilgrim after an edit and a receive', async ({ admin }) => {
+  const { id } = await createTestPilgrim(admin);
+  const cursor = await getCurrentCursor(admin);
+  await admin.patch(`/pilgrims/${id}`, { birthYear: 1960 });
+  const { body: receivedPilgrim } = await admin.post(`/pilgrims/${id}/receive`);
   expect((await getDelta(admin, cursor)).pilgrims).toEqual([receivedPilgrim]);
 });
 

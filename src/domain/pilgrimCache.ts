@@ -1,4 +1,4 @@
-import type { DayInfo, Flight, Pilgrim } from '../api/generated/api';
+import type { CacheDelta, DayInfo, Flight, Pilgrim } from '../api/generated/api';
 
 /** The pilgrims of one flight, or one date's pilgrims with no flight, indexed for lookup. */
 export interface IndexedPartition {
@@ -41,23 +41,35 @@ export function indexPartition(pilgrims: readonly Pilgrim[]): IndexedPartition {
   return { pilgrims, pilgrimsById, pilgrimsByIdentifier };
 }
 
-/** Returns the new rows of each partition that `changedPilgrims` enter, leave or change within. */
+/** Returns the new rows of each partition that the delta's pilgrims enter, leave or change within. */
 export function mergeChangedPilgrims(
   partitions: Partitions,
-  changedPilgrims: readonly Pilgrim[],
+  { pilgrims: changedPilgrims, receives }: CacheDelta,
 ): Map<string, Pilgrim[]> {
+  const pilgrimReceives = receives.flatMap(({ pilgrimIds, times, ...receiver }) =>
+    pilgrimIds.map((id, index) => ({
+      ...receiver,
+      id,
+      receivedAt: new Date(times[index] ?? NaN).toJSON(),
+    })),
+  );
+  const receivesById = new Map(pilgrimReceives.map((receive) => [receive.id, receive]));
+  function applyReceive(pilgrim: Pilgrim): Pilgrim {
+    const receive = receivesById.get(pilgrim.id);
+    return receive ? { ...pilgrim, ...receive, status: 'received' } : pilgrim;
+  }
+
+  const allChanges = [...changedPilgrims, ...pilgrimReceives];
   const changedIds = new Set(changedPilgrims.map((pilgrim) => pilgrim.id));
   const rowsByPartitionId = new Map<string, Pilgrim[]>();
   for (const [partitionId, partition] of partitions) {
     const incomingRows = changedPilgrims.filter(
       (pilgrim) => (pilgrim.flightId ?? pilgrim.arrivalDate) === partitionId,
     );
-    const holdsChangedRow = changedPilgrims.some((pilgrim) =>
-      partition.pilgrimsById.has(pilgrim.id),
-    );
+    const holdsChangedRow = allChanges.some(({ id }) => partition.pilgrimsById.has(id));
     if (incomingRows.length === 0 && !holdsChangedRow) continue;
-    const unchangedRows = partition.pilgrims.filter((pilgrim) => !changedIds.has(pilgrim.id));
-    rowsByPartitionId.set(partitionId, [...unchangedRows, ...incomingRows]);
+    const retainedRows = partition.pilgrims.filter((pilgrim) => !changedIds.has(pilgrim.id));
+    rowsByPartitionId.set(partitionId, [...retainedRows.map(applyReceive), ...incomingRows]);
   }
   return rowsByPartitionId;
 }

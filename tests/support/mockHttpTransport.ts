@@ -46,6 +46,7 @@ export function buildSessionResponses(
   const buildDelta = (): CacheDelta => ({
     cursor: 'cursor',
     isReset: false,
+    receives: [],
     serverTime: new Date().toISOString(),
     staff,
     day: { date: TEST_DATE, hijriDate: '1448-11-14', guideCount: 2, openIssueCount: 0 },

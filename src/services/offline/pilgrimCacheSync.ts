@@ -46,7 +46,7 @@ export function createPilgrimCacheSync(
   async function applyDelta(delta: CacheDelta, startedAtMs: number): Promise<void> {
     for (const [partitionId, pilgrims] of mergeChangedPilgrims(
       store.getState().partitions,
-      delta.pilgrims,
+      delta,
     )) {
       await savePartition(partitionId, pilgrims);
     }

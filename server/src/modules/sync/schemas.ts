@@ -15,9 +15,20 @@ const partitionSchema = z
     rowCount: z.int(),
     isStale: z
       .boolean()
-      .describe('Its changes are not in `pilgrims`: download the whole partition'),
+      .describe('Its changes are not in this delta: download the whole partition'),
   })
   .meta({ id: 'CachePartition' });
+
+const staffReceivesSchema = z
+  .object({
+    receivedBy: idSchema,
+    receivedByName: z.string(),
+    pilgrimIds: z.array(idSchema),
+    times: z
+      .array(z.iso.datetime({ offset: true }))
+      .describe("Each pilgrim's receivedAt, in the same order"),
+  })
+  .meta({ id: 'StaffReceives' });
 
 export const cacheDeltaSchema = z
   .object({
@@ -33,6 +44,9 @@ export const cacheDeltaSchema = z
     pilgrims: z
       .array(pilgrimSchema)
       .describe('Pilgrims of these partitions changed since the cursor'),
+    receives: z
+      .array(staffReceivesSchema)
+      .describe('Pilgrims who changed only from expected to received, by receiver'),
   })
   .meta({ id: 'CacheDelta' });
 export type CacheDelta = z.output<typeof cacheDeltaSchema>;
