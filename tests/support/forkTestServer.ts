@@ -28,6 +28,8 @@ export async function forkTestServer() {
     setNow: (isoTimestamp: string) => sendCommand('setNow', isoTimestamp),
     /** Replaces all data with the dev data. */
     seed: () => sendCommand('seed'),
+    createBackup: () => sendCommand('createBackup'),
+    restoreBackup: () => sendCommand('restoreBackup'),
     async stop() {
       childProcess.disconnect();
       await exitPromise;
