@@ -32,5 +32,3 @@ export const test = baseTest.extend<ScreenshotFixtures>({
       });
     }),
 });
-
-export { expect };

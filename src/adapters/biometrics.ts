@@ -3,7 +3,7 @@ import { authenticateAsync, hasHardwareAsync, isEnrolledAsync } from 'expo-local
 /** `unavailable` covers a lockout and every error after which another prompt cannot succeed. */
 export type BiometricResult = 'succeeded' | 'failed' | 'unavailable';
 
-export interface BiometricLabels {
+interface BiometricLabels {
   promptMessage: string;
   cancelLabel: string;
 }

@@ -32,7 +32,7 @@ const opOutcomeSchema = z.discriminatedUnion('status', [
     details: z.record(z.string(), z.unknown()),
   }),
 ]);
-export type OpOutcome = z.output<typeof opOutcomeSchema>;
+type OpOutcome = z.output<typeof opOutcomeSchema>;
 
 export const pendingOpSchema = z
   .object({

@@ -37,6 +37,6 @@ export function createI18n(language: Language): i18n {
     // escaping, but it does need each value isolated.
     interpolation: { escape: (value) => isolateValue(value, isRtlLanguage(language)) },
   });
-  instance.services.formatter?.add('number', formatNumber);
+  instance.services.formatter?.add('number', (value: number) => formatNumber(value, language));
   return instance;
 }

@@ -1,12 +1,16 @@
-// Latin digits in every language, as on documents and doors.
-const numberFormat = new Intl.NumberFormat('en-US');
+import type { Language } from '../../server/src/rules/enums';
 
-export function formatNumber(value: number): string {
-  return numberFormat.format(value);
+// Latin digits in every language, as on documents and doors. Indonesian reads a comma as the
+// decimal separator, so it groups with a full stop.
+const DEFAULT_NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+const INDONESIAN_NUMBER_FORMAT = new Intl.NumberFormat('id-ID');
+
+export function formatNumber(value: number, language: Language): string {
+  return (language === 'id' ? INDONESIAN_NUMBER_FORMAT : DEFAULT_NUMBER_FORMAT).format(value);
 }
 
 export function formatRatio(count: number, totalCount: number): string {
-  return `${formatNumber(count)}/${formatNumber(totalCount)}`;
+  return `${count}/${totalCount}`;
 }
 
 /** Rounds down, so that 100% means that nobody is missing. */

@@ -4,6 +4,7 @@ import type { Language } from '../../server/src/rules/enums';
 import { isRtlLanguage, selectLanguage } from '../domain/preferences';
 import { isolateValue } from './bidi';
 import { formatDate, type DateStyle } from './dates';
+import { formatNumber } from './numbers';
 
 type OptionalText = string | null | undefined | false;
 
@@ -15,6 +16,7 @@ export function joinLines(...lines: OptionalText[]): string {
 export interface Formatters {
   language: Language;
   formatDate: (value: string | Date, style: DateStyle) => string;
+  formatNumber: (value: number) => string;
   /** Joins the non-empty `parts` with middle dots, in reading order. */
   joinDetails: (...parts: OptionalText[]) => string;
 }
@@ -26,6 +28,7 @@ export function useFormatters(): Formatters {
     return {
       language,
       formatDate: (value, style) => formatDate(value, style, language),
+      formatNumber: (value) => formatNumber(value, language),
       joinDetails(...parts) {
         return parts.flatMap((part) => (part ? isolateValue(part, isRtl) : [])).join(' · ');
       },

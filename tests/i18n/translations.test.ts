@@ -1,4 +1,5 @@
 import { ErrorCode } from '../../src/api/generated/api';
+import { hasArabicScript } from '../../src/i18n/bidi';
 import { createI18n, TRANSLATIONS } from '../../src/i18n/createI18n';
 
 const PLURAL_FORMS = {
@@ -62,4 +63,18 @@ test('user text is interpolated literally', () => {
   expect(
     createI18n('en').t('pilgrims.receivedToast', { name: '<b>$& {{name}} $t(common.back)' }),
   ).toBe('<b>$& {{name}} $t(common.back) received');
+});
+
+test.each(['ar', 'ur'])(
+  'no sentence in %s starts with a Latin letter, which would reverse it',
+  (language) => {
+    const sentences = listMessages(TRANSLATIONS[language]).filter(({ text }) =>
+      hasArabicScript(text),
+    );
+    expect(sentences.filter(({ text }) => /^[a-z]/i.test(text))).toEqual([]);
+  },
+);
+
+test('Indonesian groups thousands with a full stop', () => {
+  expect(createI18n('id').t('pilgrims.count', { count: 1207 })).toBe('1.207 jemaah');
 });

@@ -15,7 +15,7 @@ const ANDROID_MAX_TOTAL_BYTES = storageOptions.sizeInMegabytes * MEGABYTE;
 const ANDROID_MAX_VALUE_BYTES = 2 * MEGABYTE;
 
 /** Enforces Android's AsyncStorage limits: an oversized value can be written but not read. */
-export function createInMemoryStorage() {
+function createInMemoryStorage() {
   const values = new Map<string, string>();
   const measureEntry = (key: string, value?: string) =>
     value === undefined ? 0 : Buffer.byteLength(key + value);

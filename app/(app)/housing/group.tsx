@@ -9,7 +9,7 @@ import { GroupActions } from '../../../src/components/domain/housing/GroupAction
 import { RoomingListButton } from '../../../src/components/domain/housing/RoomingListButton';
 import { ListItem } from '../../../src/components/ui/ListItem';
 import { StatusIndicator } from '../../../src/components/ui/StatusIndicator';
-import { SummaryCard, toProgressFigures } from '../../../src/components/ui/SummaryCard';
+import { SummaryCard } from '../../../src/components/ui/SummaryCard';
 import type { GroupReference } from '../../../src/domain/pilgrimGroups';
 import { useGroupMembers } from '../../../src/hooks/useGroupHousing';
 import { useRoomingList } from '../../../src/hooks/useRoomingList';
@@ -56,10 +56,8 @@ export default function GroupScreen(): ReactNode {
         header={
           <SummaryCard
             title={t(isCheckedOut ? 'pilgrims.status.checkedOut' : 'housing.plan.withBed')}
-            {...toProgressFigures(
-              isCheckedOut ? arrivedMembers.length : housedCount,
-              members.length,
-            )}
+            count={isCheckedOut ? arrivedMembers.length : housedCount}
+            totalCount={members.length}
           />
         }
         empty={{ icon: 'people-outline', title: t('housing.group.noMembers') }}

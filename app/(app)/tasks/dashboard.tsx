@@ -50,8 +50,9 @@ function TaskReport({
           icon: 'checkmark',
           label: t('tasks.doneOfTotal', { doneCount: countByStatus.done, totalCount }),
         }}
-        figure={`${completionPercent}%`}
-        progress={completionPercent / 100}
+        headline={`${completionPercent}%`}
+        count={countByStatus.done}
+        totalCount={totalCount}
       />
       <SectionTitle title={t('tasks.byStatus')} />
       <StatusChart summary={summary} onSelect={(status) => openTasks({ status })} />

@@ -5,7 +5,7 @@ import { getDayRange, getOperationalDate, MINUTE_MS } from '../../src/rules/oper
 import type { ServiceContext } from '../../src/runtime.ts';
 import type namesByNationality from './names.json';
 
-export interface FlightScenario {
+interface FlightScenario {
   flightCode: string;
   originIata: string;
   arrivalIata: string;

@@ -11,7 +11,7 @@ export interface ActorContext extends ServiceContext {
 }
 
 /** The context of a request that needs no token. */
-export interface PublicContext extends ServiceContext {
+interface PublicContext extends ServiceContext {
   runtime: Runtime;
   clientAddress: string;
 }

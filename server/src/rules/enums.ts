@@ -23,7 +23,6 @@ export const PILGRIM_EVENT_KINDS = [
   'issueReported',
   'issueResolved',
 ] as const;
-export type PilgrimEventKind = (typeof PILGRIM_EVENT_KINDS)[number];
 
 export const ISSUE_CATEGORIES = [
   'medical',
@@ -35,7 +34,6 @@ export const ISSUE_CATEGORIES = [
 export type IssueCategory = (typeof ISSUE_CATEGORIES)[number];
 
 export const CITIES = ['Makkah', 'Madinah', 'Jeddah', 'other'] as const;
-export type City = (typeof CITIES)[number];
 
 export const ROOM_GENDERS = ['m', 'f', 'family'] as const;
 export type RoomGender = (typeof ROOM_GENDERS)[number];

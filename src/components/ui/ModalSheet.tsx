@@ -64,7 +64,11 @@ function SheetLayer({
           style={[
             styles.sheet,
             isTall && layout.fill,
-            { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.gutter },
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.border,
+              paddingBottom: insets.bottom + spacing.gutter,
+            },
           ]}
         >
           <View style={layout.row}>
@@ -139,6 +143,8 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxSheetWidth,
     gap: spacing.gap,
     padding: spacing.gutter,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },

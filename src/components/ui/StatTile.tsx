@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatNumber } from '../../i18n/numbers';
+import { useFormatters } from '../../i18n/useFormatters';
 import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/tokens';
 import { AppIcon, type IconName } from './AppIcon';
@@ -18,6 +18,7 @@ interface StatTileProps {
 
 /** Place tiles in `layout.wrappingRow`: three per row, fewer on a narrow phone or with large text. */
 export function StatTile({ icon, label, value, onPress }: StatTileProps): ReactNode {
+  const { formatNumber } = useFormatters();
   const { fontScale } = useWindowDimensions();
   return (
     <SurfaceCard onPress={onPress} style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}>

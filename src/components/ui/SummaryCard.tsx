@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { formatNumber, formatProgress } from '../../i18n/numbers';
+import { formatProgress } from '../../i18n/numbers';
+import { useFormatters } from '../../i18n/useFormatters';
 import { layout } from '../../theme/layout';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/tokens';
 import type { IconName } from './AppIcon';
@@ -9,39 +10,23 @@ import { GradientCard } from './GradientCard';
 import { ProgressBar } from './ProgressBar';
 import { StatusIndicator } from './StatusIndicator';
 
-interface SummaryFigures {
-  figure: string;
-  /** Shown after the figure as its denominator. */
-  total?: string;
-  /** Shown at the end of the figure's row. */
-  trailingFigure?: string;
-  /** From 0 to 1. */
-  progress: number;
-}
-
-interface SummaryCardProps extends SummaryFigures {
+interface SummaryCardProps {
   title: string;
   badge?: { icon: IconName; label: string };
-}
-
-/** Returns the figures that show `count` out of `totalCount`. */
-export function toProgressFigures(count: number, totalCount: number): SummaryFigures {
-  return {
-    figure: formatNumber(count),
-    total: formatNumber(totalCount),
-    trailingFigure: formatProgress(count, totalCount),
-    progress: count / totalCount,
-  };
+  count: number;
+  totalCount: number;
+  /** Replaces the figures `count / totalCount` and their percentage. */
+  headline?: string;
 }
 
 export function SummaryCard({
   title,
   badge,
-  figure,
-  total,
-  trailingFigure,
-  progress,
+  count,
+  totalCount,
+  headline,
 }: SummaryCardProps): ReactNode {
+  const { formatNumber } = useFormatters();
   return (
     <GradientCard>
       <View style={layout.spreadRow}>
@@ -56,14 +41,16 @@ export function SummaryCard({
           color="onGradient"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
-          {figure}
-          {total && <Text style={styles.total}>{` / ${total}`}</Text>}
+          {headline ?? formatNumber(count)}
+          {!headline && <Text style={styles.total}>{` / ${formatNumber(totalCount)}`}</Text>}
         </AppText>
-        <AppText variant="code" color="onGradient">
-          {trailingFigure}
-        </AppText>
+        {!headline && (
+          <AppText variant="code" color="onGradient">
+            {formatProgress(count, totalCount)}
+          </AppText>
+        )}
       </View>
-      <ProgressBar progress={progress} isOnGradient />
+      <ProgressBar progress={count / totalCount} isOnGradient />
     </GradientCard>
   );
 }

@@ -17,7 +17,7 @@ const MAX_BLOCKING_SERVER_ERRORS = 5;
 const BASE_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-export type OpInput = OpAction & Pick<PendingOp, 'recordId' | 'recordLabel'>;
+type OpInput = OpAction & Pick<PendingOp, 'recordId' | 'recordLabel'>;
 
 export interface PendingOpQueue {
   loadPendingOps: () => Promise<void>;

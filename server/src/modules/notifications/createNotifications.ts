@@ -4,7 +4,7 @@ import type { MessageKey, MessageParamsByKey } from '../../rules/notificationMes
 import type { ServiceContext } from '../../runtime.ts';
 import { renderMessage } from './messages.ts';
 
-export type Audience = 'everyone' | { teamId: string } | { staffIds: string[] };
+type Audience = 'everyone' | { teamId: string } | { staffIds: string[] };
 
 export interface GeneratedMessage<TKey extends MessageKey> {
   messageKey: TKey;

@@ -56,7 +56,7 @@ export async function lockRooms(db: Database, ids: string[]): Promise<Room[]> {
   return attachOccupants(db, roomRows);
 }
 
-export async function lockRoom(db: Database, id: string): Promise<Room> {
+async function lockRoom(db: Database, id: string): Promise<Room> {
   return requireRecord(await lockRooms(db, [id]), rooms, id);
 }
 

@@ -25,7 +25,6 @@ const occupantSchema = z
     needsWheelchair: z.boolean(),
   })
   .meta({ id: 'Occupant' });
-export type Occupant = z.output<typeof occupantSchema>;
 
 export const roomSchema = z
   .object({

@@ -5,7 +5,7 @@ import type { SetupStatus } from '../../../api/generated/api';
 import { ListItem } from '../../ui/ListItem';
 import { RowGroup } from '../../ui/RowGroup';
 import { StatusIndicator } from '../../ui/StatusIndicator';
-import { SummaryCard, toProgressFigures } from '../../ui/SummaryCard';
+import { SummaryCard } from '../../ui/SummaryCard';
 
 const STEPS = [
   { key: 'hasFlights', resource: 'flights' },
@@ -34,7 +34,8 @@ export function SetupSteps({ status }: { status: SetupStatus }): ReactNode {
     <>
       <SummaryCard
         title={t('admin.setup.title')}
-        {...toProgressFigures(STEPS.filter(({ key }) => status[key]).length, STEPS.length)}
+        count={STEPS.filter(({ key }) => status[key]).length}
+        totalCount={STEPS.length}
       />
       <RowGroup>
         {STEPS.map((step, index) => (

@@ -15,7 +15,7 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { useRefreshControl } from '../../ui/useRefreshControl';
 import { PendingDataPlaceholder } from './PendingDataPlaceholder';
 
-export interface ListSections<TItem> {
+interface ListSections<TItem> {
   /** Consecutive items with equal keys form a section. */
   getKey: (item: TItem) => string;
   /** Receives the section's first item. By default the key is the title. */

@@ -11,7 +11,7 @@ import { formatProgress } from '../../../i18n/numbers';
 import { layout } from '../../../theme/layout';
 import type { IconName } from '../../ui/AppIcon';
 import { StatTile } from '../../ui/StatTile';
-import { SummaryCard, toProgressFigures } from '../../ui/SummaryCard';
+import { SummaryCard } from '../../ui/SummaryCard';
 
 const TILES = [
   { field: 'flightCount', icon: 'airplane-outline' },
@@ -47,7 +47,8 @@ export function DashboardSummary({ dashboard }: { dashboard: Dashboard }): React
       <SummaryCard
         title={t('dashboard.pilgrimsReceived')}
         badge={offlineBadge}
-        {...toProgressFigures(dashboard.receivedCount, dashboard.expectedCount)}
+        count={dashboard.receivedCount}
+        totalCount={dashboard.expectedCount}
       />
       <View style={layout.wrappingRow}>
         {TILES.map(({ field, icon }) => (

@@ -4,7 +4,7 @@ import { mergeFlightCounts } from '../../../../server/src/rules/dashboardTotals'
 import { countPilgrims } from '../../../domain/dashboard';
 import type { FlightManifest } from '../../../hooks/useFlights';
 import { InlineAlert } from '../../ui/InlineAlert';
-import { SummaryCard, toProgressFigures } from '../../ui/SummaryCard';
+import { SummaryCard } from '../../ui/SummaryCard';
 import { FLIGHT_STATUS_APPEARANCE } from './flightAppearance';
 
 export function FlightSummary({ flight, pilgrims }: FlightManifest): ReactNode {
@@ -22,7 +22,8 @@ export function FlightSummary({ flight, pilgrims }: FlightManifest): ReactNode {
           icon: FLIGHT_STATUS_APPEARANCE[flight.status].icon,
           label: t(`flights.status.${flight.status}`),
         }}
-        {...toProgressFigures(receivedCount, expectedCount)}
+        count={receivedCount}
+        totalCount={expectedCount}
       />
       {hasCountMismatch && (
         <InlineAlert

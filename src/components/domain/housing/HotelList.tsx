@@ -37,7 +37,6 @@ export function HotelList({ city, onSelect }: HotelListProps): ReactNode {
         }}
         renderItem={(hotel) => (
           <ListItem
-            icon="business-outline"
             title={hotel.name}
             subtitle={joinDetails(
               t(`housing.cityName.${hotel.city}`),

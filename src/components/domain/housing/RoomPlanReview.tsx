@@ -9,7 +9,7 @@ import {
 } from '../../../domain/roomPlan';
 import type { RoomingEntry } from '../../../hooks/useRoomingList';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { SummaryCard, toProgressFigures } from '../../ui/SummaryCard';
+import { SummaryCard } from '../../ui/SummaryCard';
 import { AppScreen } from '../common/AppScreen';
 import { DataList } from '../common/DataList';
 import { createStaticSource } from '../common/staticSource';
@@ -88,7 +88,8 @@ export function RoomPlanReview({ snapshot, groupName, onReplan }: RoomPlanReview
                 icon: 'bed-outline',
                 label: t('housing.roomCount', { count: usedRooms.length }),
               }}
-              {...toProgressFigures(assignments.length, assignableCount)}
+              count={assignments.length}
+              totalCount={assignableCount}
             />
             {UNASSIGNED_REASONS.map((reason) => (
               <UnassignedAlert

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ImportResult } from '../../../api/generated/api';
-import { formatNumber } from '../../../i18n/numbers';
-import { joinLines } from '../../../i18n/useFormatters';
+import { joinLines, useFormatters } from '../../../i18n/useFormatters';
 import { layout } from '../../../theme/layout';
 import { AppText } from '../../ui/AppText';
 import { FilterChip, FilterChipRow } from '../../ui/FilterChip';
@@ -25,6 +24,7 @@ export function ImportCounts({
   onSelect,
 }: ImportCountsProps): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const note = joinLines(
     section.name === 'absent' && t('imports.absentHint'),
     section.rows.length < section.totalCount &&

@@ -4,7 +4,7 @@ import type { Notification } from '../../../api/generated/api';
 import { useReadReceipts } from '../../../hooks/useNotifications';
 import { IconTile } from '../../ui/IconTile';
 import { ListItem } from '../../ui/ListItem';
-import { SummaryCard, toProgressFigures } from '../../ui/SummaryCard';
+import { SummaryCard } from '../../ui/SummaryCard';
 import { DataList } from '../common/DataList';
 import { NotificationCard } from './NotificationCard';
 
@@ -22,7 +22,8 @@ export function ReadReceiptList({ notice }: { notice: Notification }): ReactNode
           {receipts && (
             <SummaryCard
               title={t('notifications.readBy')}
-              {...toProgressFigures(receipts.readCount, receipts.recipientCount)}
+              count={receipts.readCount}
+              totalCount={receipts.recipientCount}
             />
           )}
         </>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { TASK_KINDS } from '../../../../server/src/rules/enums';
 import type { TaskKind, TaskSummary } from '../../../api/generated/api';
-import { formatNumber } from '../../../i18n/numbers';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { useTheme } from '../../../theme/theme';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '../../../theme/tokens';
 import { AppPressable } from '../../ui/AppPressable';
@@ -20,6 +20,7 @@ interface KindChartProps {
 }
 
 export function KindChart({ summary, onSelect }: KindChartProps): ReactNode {
+  const { formatNumber } = useFormatters();
   const { t } = useTranslation();
   const { direction } = useTheme();
   const chartTheme = useChartTheme();

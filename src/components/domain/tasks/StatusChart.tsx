@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DonutChart } from 'react-native-chart-kit/v2';
 import type { TaskStatus, TaskSummary } from '../../../api/generated/api';
-import { formatNumber } from '../../../i18n/numbers';
+import { useFormatters } from '../../../i18n/useFormatters';
 import type { ColorName } from '../../../theme/colors';
 import { layout } from '../../../theme/layout';
 import { useTheme } from '../../../theme/theme';
@@ -28,6 +28,7 @@ interface StatusChartProps {
 }
 
 export function StatusChart({ summary, onSelect }: StatusChartProps): ReactNode {
+  const { formatNumber } = useFormatters();
   const { t } = useTranslation();
   const { colors } = useTheme();
   const chartTheme = useChartTheme();
