@@ -1,6 +1,6 @@
 import { act, screen, within } from 'expo-router/testing-library';
 import { REFRESH_INTERVAL_MS } from '../../src/services/offline/syncTriggers';
-import { buildPage, buildPilgrim, buildStaff } from '../support/builders';
+import { buildPage, buildPilgrim, buildStaff, TEST_FLIGHT } from '../support/builders';
 import { buildErrorResponse } from '../support/mockHttpTransport';
 import { pressButton, pressText, renderScreen } from '../support/renderScreen';
 import { buildMeeting, buildNotification } from '../support/teamBuilders';
@@ -160,4 +160,18 @@ test('the list is not polled in the background, and catches up in the foreground
   expect(screen.queryByText(ALERT_TITLE)).toBeNull();
   await act(() => device.appLifecycle.emit('active'));
   expect(await screen.findByText(ALERT_TITLE)).toBeOnTheScreen();
+});
+
+test('a flight alert updates the Dashboard without refreshing the whole cache', async () => {
+  const { device, server } = await renderScreen('/', {
+    responses: { [`GET /flights/${TEST_FLIGHT.id}`]: { ...TEST_FLIGHT, status: 'diverted' } },
+  });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  server.requests.length = 0;
+  await pushNotification(
+    device,
+    buildNotification({ category: 'flight', targetType: 'flight', targetId: TEST_FLIGHT.id }),
+  );
+  expect(await screen.findByText('Diverted')).toBeOnTheScreen();
+  expect(server.requests.map((request) => request.route)).not.toContain('GET /sync/delta');
 });

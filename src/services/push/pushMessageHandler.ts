@@ -4,6 +4,7 @@ import type { PushMessage } from '../../adapters/pushService';
 import { QUERY_SCOPES } from '../../api/queryScopes';
 import { selectActiveStaff } from '../../stores/sessionStore';
 import { coalesceCalls } from '../offline/coalesceCalls';
+import { refreshCachedFlight } from '../offline/refreshCachedFlight';
 import type { SyncService } from '../offline/syncService';
 import { restartQueries } from '../restartQueries';
 import type { ServiceDependencies } from '../serviceDependencies';
@@ -11,9 +12,10 @@ import { buildBanner } from './buildBanner';
 
 /** Returns the handler that shows a message's banner and refreshes the data that it concerns. */
 export function createPushMessageHandler(
-  { device, queryClient, stores }: ServiceDependencies,
+  dependencies: ServiceDependencies,
   sync: SyncService,
 ): (message: PushMessage) => void {
+  const { device, queryClient, stores } = dependencies;
   // Coalesced, so that a burst of messages costs two requests and not one each.
   const createRefetch = (queryKey: QueryKey): (() => Promise<void>) =>
     coalesceCalls(() => restartQueries(queryClient, { queryKey }));
@@ -24,6 +26,13 @@ export function createPushMessageHandler(
   function refreshEverything(): void {
     void refetchAllQueries();
     if (stores.connection.getState().isForeground) void sync.synchronize();
+  }
+
+  /** An alert to everyone must not make every phone refresh its whole cache in the same second. */
+  function refreshAfterNotification({ category, targetType, targetId }: PushedNotification): void {
+    if (targetType === 'pilgrim') return refreshEverything();
+    void refetchAllQueries();
+    if (category === 'flight' && targetId) void refreshCachedFlight(dependencies, targetId);
   }
 
   function showBanner(notification: PushedNotification): void {
@@ -38,7 +47,7 @@ export function createPushMessageHandler(
     switch (message.type) {
       case 'notification':
         if (message.notification.senderId !== staffId) showBanner(message.notification);
-        refreshEverything();
+        refreshAfterNotification(message.notification);
         break;
       case 'catchUp':
         refreshEverything();
