@@ -52,3 +52,9 @@ test('a second resolve returns 409 and adds nothing to the history', async ({ ad
     { kind: 'issueReported' },
   ]);
 });
+
+test('deleting a pilgrim deletes the alerts that name them', async ({ admin, supervisor }) => {
+  const issue = await reportIssue(admin, supervisor);
+  await admin.delete(`/pilgrims/${issue.pilgrimId}`);
+  expect((await admin.get('/notifications')).body.items).toEqual([]);
+});

@@ -1,5 +1,6 @@
+import { eq } from 'drizzle-orm';
 import { deleteRecord, getOnlyRow, updateRecord } from '../../db/records.ts';
-import { pilgrims } from '../../db/schema/index.ts';
+import { notifications, pilgrims } from '../../db/schema/index.ts';
 import { ApiError, createFieldError } from '../../http/apiError.ts';
 import { buildSearchText } from '../../rules/nameMatching.ts';
 import { getOperationalDate } from '../../rules/operationalDay.ts';
@@ -70,5 +71,7 @@ export async function deletePilgrim({ db }: ServiceContext, id: string): Promise
   if (pilgrim.status === 'housed') {
     throw new ApiError('PILGRIM_HOUSED', `Pilgrim has an open stay: pilgrimId=${id}`);
   }
+  // Notifications about a pilgrim hold their name.
+  await db.delete(notifications).where(eq(notifications.targetId, id));
   await deleteRecord(db, pilgrims, id);
 }
