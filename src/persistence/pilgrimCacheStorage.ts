@@ -42,10 +42,10 @@ export async function readPilgrimCache(records: RecordStore): Promise<PilgrimCac
 
   const partitions = new Map<string, IndexedPartition>();
   for (const [partitionId, chunks] of groupItems(readableChunks, (chunk) => chunk.partitionId)) {
-    const isWhole = chunks.every(
+    const hasAllChunks = chunks.every(
       (chunk) => chunk.writeId === chunks[0].writeId && chunk.chunkCount === chunks.length,
     );
-    if (isWhole)
+    if (hasAllChunks)
       partitions.set(partitionId, indexPartition(chunks.flatMap((chunk) => chunk.pilgrims)));
   }
   if (!manifest) return { manifest, partitions };

@@ -77,6 +77,8 @@ test('after any edits and interrupted refreshes the cache equals a fresh downloa
     ...PHONE_ACTIONS,
     create: ({ pilgrim }) => createTestPilgrim(admin, { flightId: pilgrim.flightId }),
     delete: ({ pilgrim }) => admin.delete(`/pilgrims/${pilgrim.id}`),
+    receive: ({ pilgrim }) => admin.post(`/pilgrims/${pilgrim.id}/receive`),
+    undoReceive: ({ pilgrim }) => admin.post(`/pilgrims/${pilgrim.id}/undo-receive`),
     rename: patchWith({ fullName: 'Renamed' }),
     moveWithinToday: patchWith({ flightId: todaysFlight.id }),
     moveToAnotherDay: patchWith({ flightId: futureFlight.id }),

@@ -19,6 +19,9 @@ export function createPool(
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a database host that vanished without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     // The default random_page_cost assumes spinning disks and scans all pilgrims for one day's.
     // JIT compilation and parallel workers take longer to start than the queries here take to run.
     options:

@@ -78,7 +78,7 @@ export function findOccupancyViolation(
 }
 
 /** True if an occupant has the other gender than `pilgrim` and is not of the same family. */
-export function mixesUnrelatedGenders(
+function mixesUnrelatedGenders(
   occupants: readonly OccupantAttributes[],
   pilgrim: OccupantAttributes,
 ): boolean {

@@ -7,7 +7,7 @@ import { useStaffList, useTeamList } from '../../../hooks/useStaff';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { Option } from '../../ui/OptionSheet';
 
-export function toOptionSource<TRecord>(
+function toOptionSource<TRecord>(
   source: DataSource<TRecord[]>,
   toOption: (record: TRecord) => Option,
 ): DataSource<Option[]> {
