@@ -5,6 +5,7 @@ import { createDeviceServices, type DeviceServices } from '../../src/adapters/de
 import { createBrowserBanners } from './browserBanners';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFilePicker, browserFileSharing } from './browserFiles';
+import { browserStorage } from './browserStorage';
 
 /** Gives expo-camera a decoder whose WebAssembly comes from the bundle instead of a CDN. */
 function installBarcodeDetector(): void {
@@ -41,7 +42,8 @@ export function createBrowserServices(apiUrl: string): DeviceServices {
         return () => controller.abort();
       },
     },
-    secureStorage: deviceServices.keyValueStorage,
+    keyValueStorage: browserStorage,
+    secureStorage: browserStorage,
     systemAppearance: {
       setColorScheme(colorScheme) {
         document.documentElement.style.colorScheme =
