@@ -6,7 +6,7 @@ import {
 import { getOperationalDate } from '../../server/src/rules/operationalDay';
 import type { Dashboard, DashboardFlight, Pilgrim } from '../api/generated/api';
 import type { OpsByRecordId } from './pendingOps';
-import type { CacheManifest, Partitions } from './pilgrimCache';
+import type { CacheManifest, IndexedPartition, Partitions } from './pilgrimCache';
 import { applyPilgrimOps } from './pilgrimOps';
 
 export interface DashboardView extends Dashboard {
@@ -27,18 +27,31 @@ export function countPilgrims(pilgrims: readonly Pilgrim[]): PilgrimCounts {
   };
 }
 
+// Keyed by the immutable partition, so that a scan recounts only the flights with queued ops.
+const countsByPartition = new WeakMap<IndexedPartition, PilgrimCounts>();
+
+function getStoredCounts(partition: IndexedPartition): PilgrimCounts {
+  const counts = countsByPartition.get(partition) ?? countPilgrims(partition.pilgrims);
+  countsByPartition.set(partition, counts);
+  return counts;
+}
+
 /** Computes what `GET /dashboard` will return for the cached day once the queued ops are sent. */
 export function buildCachedDashboard(
   { day, flights }: CacheManifest,
   partitions: Partitions,
   opsByRecordId: OpsByRecordId,
 ): DashboardView {
-  const countPartition = (partitionId: string): PilgrimCounts =>
-    countPilgrims(
-      (partitions.get(partitionId)?.pilgrims ?? []).map((pilgrim) =>
-        applyPilgrimOps(pilgrim, opsByRecordId),
-      ),
+  const queuedRecordIds = [...opsByRecordId.keys()];
+  function countPartition(partitionId: string): PilgrimCounts {
+    const partition = partitions.get(partitionId);
+    if (!partition) return countPilgrims([]);
+    if (!queuedRecordIds.some((id) => partition.pilgrimsById.has(id)))
+      return getStoredCounts(partition);
+    return countPilgrims(
+      partition.pilgrims.map((pilgrim) => applyPilgrimOps(pilgrim, opsByRecordId)),
     );
+  }
   const countedFlights = flights.map((flight) =>
     mergeFlightCounts(flight, countPartition(flight.id)),
   );
