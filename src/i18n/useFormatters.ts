@@ -17,21 +17,25 @@ export interface Formatters {
   language: Language;
   formatDate: (value: string | Date, style: DateStyle) => string;
   formatNumber: (value: number) => string;
+  formatRoute: (flight: { originIata: string; arrivalIata: string }) => string;
   /** Joins the non-empty `parts` with middle dots, in reading order. */
   joinDetails: (...parts: OptionalText[]) => string;
 }
 
 export function useFormatters(): Formatters {
-  const language = selectLanguage([useTranslation().i18n.language]);
+  const { t, i18n } = useTranslation();
+  const language = selectLanguage([i18n.language]);
   return useMemo(() => {
     const isRtl = isRtlLanguage(language);
     return {
       language,
       formatDate: (value, style) => formatDate(value, style, language),
       formatNumber: (value) => formatNumber(value, language),
+      formatRoute: ({ originIata, arrivalIata }) =>
+        t('flights.route', { origin: originIata, destination: arrivalIata }),
       joinDetails(...parts) {
         return parts.flatMap((part) => (part ? isolateValue(part, isRtl) : [])).join(' · ');
       },
     };
-  }, [language]);
+  }, [language, t]);
 }

@@ -16,7 +16,7 @@ const MODES = ['single', 'continuous'] as const;
 
 export default function ReceiveScreen(): ReactNode {
   const { t } = useTranslation();
-  const { joinDetails } = useFormatters();
+  const { formatRoute, joinDetails } = useFormatters();
   const cache = usePilgrimCache();
   const cacheSummary = useCacheSummary();
   const [mode, setMode] = useState<(typeof MODES)[number]>('single');
@@ -26,14 +26,7 @@ export default function ReceiveScreen(): ReactNode {
     <AppScreen
       isTabScreen
       title={t('reception.title')}
-      subtitle={
-        flight
-          ? joinDetails(
-              flight.flightCode,
-              t('flights.route', { origin: flight.originIata, destination: flight.arrivalIata }),
-            )
-          : cacheSummary
-      }
+      subtitle={flight ? joinDetails(flight.flightCode, formatRoute(flight)) : cacheSummary}
       actions={
         <>
           {flight && (

@@ -24,7 +24,7 @@ import { useFormatters } from '../../../src/i18n/useFormatters';
 
 export default function FlightScreen(): ReactNode {
   const { t } = useTranslation();
-  const { joinDetails } = useFormatters();
+  const { formatRoute, joinDetails } = useFormatters();
   const { formatDayAndTime, formatRecentTime } = useRelativeDates();
   const { clock } = useAppServices();
   const params = useLocalSearchParams<{ id: string; status?: string }>();
@@ -65,13 +65,7 @@ export default function FlightScreen(): ReactNode {
     <AppScreen
       isScrollable={false}
       title={flight?.flightCode ?? t('pilgrims.field.flight')}
-      subtitle={
-        flight &&
-        joinDetails(
-          t('flights.route', { origin: flight.originIata, destination: flight.arrivalIata }),
-          formatDayAndTime(flight.arrivalAt),
-        )
-      }
+      subtitle={flight && joinDetails(formatRoute(flight), formatDayAndTime(flight.arrivalAt))}
       source={source}
     >
       <DataList

@@ -16,16 +16,12 @@ function toOptionSource<TRecord>(
 
 /** Lists flights from today on; a search also finds earlier ones. */
 export function useFlightOptions(search: string): DataSource<Option[]> {
-  const { t } = useTranslation();
-  const { formatDate, joinDetails } = useFormatters();
+  const { formatDate, formatRoute, joinDetails } = useFormatters();
   const today = useWorkingDate();
   return toOptionSource(useFlightList(search ? { search } : { fromDate: today }), (flight) => ({
     value: flight.id,
     label: joinDetails(flight.flightCode, formatDate(flight.arrivalAt, 'shortDate')),
-    description: joinDetails(
-      t('flights.route', { origin: flight.originIata, destination: flight.arrivalIata }),
-      formatDate(flight.arrivalAt, 'time'),
-    ),
+    description: joinDetails(formatRoute(flight), formatDate(flight.arrivalAt, 'time')),
   }));
 }
 

@@ -13,7 +13,7 @@ import { FLIGHT_STATUS_APPEARANCE } from './flightAppearance';
 /** A flight's code, route, arrival time, delay and status. */
 export function FlightHeading({ flight }: { flight: Flight }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, joinDetails } = useFormatters();
+  const { formatDate, formatRoute, joinDetails } = useFormatters();
   const delayMinutes = Math.round(
     (Date.parse(flight.arrivalAt) - Date.parse(flight.scheduledArrival)) / MINUTE_MS,
   );
@@ -23,10 +23,7 @@ export function FlightHeading({ flight }: { flight: Flight }): ReactNode {
       <View style={layout.fill}>
         <AppText variant="code">{flight.flightCode}</AppText>
         <AppText variant="caption" color="textMuted">
-          {joinDetails(
-            t('flights.route', { origin: flight.originIata, destination: flight.arrivalIata }),
-            formatDate(flight.arrivalAt, 'time'),
-          )}
+          {joinDetails(formatRoute(flight), formatDate(flight.arrivalAt, 'time'))}
         </AppText>
         {delayMinutes !== 0 && (
           <AppText variant="captionBold" color="warning">
