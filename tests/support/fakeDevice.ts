@@ -22,7 +22,6 @@ function createInMemoryStorage() {
   let totalBytes = 0;
   return {
     values,
-    getTotalBytes: () => totalBytes,
     getAllKeys: async () => [...values.keys()],
     async getItem(key: string) {
       if (measureEntry(key, values.get(key)) > ANDROID_MAX_VALUE_BYTES)
